@@ -1,0 +1,2 @@
+export { MAX_PASTE_LENGTH, parseConfirmation } from './parseConfirmation';
+export type { PasteContext, PasteResult, TextSpan } from './types';

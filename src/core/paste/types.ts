@@ -1,0 +1,28 @@
+/** Offsets into a text. The end is exclusive. */
+export interface TextSpan {
+  start: number;
+  end: number;
+}
+
+export interface PasteContext {
+  /** Epoch milliseconds. */
+  now: number;
+  timeZone: string;
+  /** Decides whether 1/7 is in January or July. */
+  locale: string;
+}
+
+export interface PasteResult {
+  rawText: string;
+  address: string | null;
+  /** Epoch milliseconds: still to come, and today or tomorrow. */
+  time: number | null;
+  /** The day of `time`, so 'none' whenever the time is blank. */
+  dayMatched: 'today' | 'tomorrow' | 'none';
+  /** A place name to search for, only when there is no address. */
+  searchLine: string | null;
+  /** What was used, as sorted spans of `rawText` that never overlap. */
+  highlights: TextSpan[];
+  /** Over the length limit, so nothing was parsed. */
+  isTooLong: boolean;
+}
