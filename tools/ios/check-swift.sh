@@ -12,7 +12,10 @@ checks='
   xargs swiftc -frontend -parse <"$SCRATCH/files"
   xargs swiftc -frontend -parse -D DEBUG <"$SCRATCH/files"
   echo "Parsed $(wc -l <"$SCRATCH/files") Swift files."
-  swift test --package-path Portable --scratch-path "$SCRATCH/build"
+  swift test --package-path Portable --scratch-path "$SCRATCH/build" >"$SCRATCH/log" 2>&1 ||
+    { cat "$SCRATCH/log"; exit 1; }
+  grep "Executed" "$SCRATCH/log" >"$SCRATCH/totals"
+  tail -n 1 "$SCRATCH/totals"
 '
 
 # Debian 13 packages the open-source compiler, so older systems get it in a chroot.
