@@ -9,8 +9,8 @@ toolchain=${SWIFT_CHROOT:-${XDG_CACHE_HOME:-$HOME/.cache}/leave-time/swift-trixi
 checks='
   set -e
   find . -name "*.swift" -not -path "./Pods/*" -not -path "*/build/*" -not -path "*/.build/*" >"$SCRATCH/files"
-  xargs swiftc -frontend -parse <"$SCRATCH/files"
-  xargs swiftc -frontend -parse -D DEBUG <"$SCRATCH/files"
+  xargs swiftc -frontend -diagnostic-style llvm -parse <"$SCRATCH/files"
+  xargs swiftc -frontend -diagnostic-style llvm -parse -D DEBUG <"$SCRATCH/files"
   echo "Parsed $(wc -l <"$SCRATCH/files") Swift files."
   swift test --package-path Portable --scratch-path "$SCRATCH/build" >"$SCRATCH/log" 2>&1 ||
     { cat "$SCRATCH/log"; exit 1; }

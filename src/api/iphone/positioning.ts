@@ -5,6 +5,7 @@ import Geolocation, {
 } from 'react-native-geolocation-service';
 import type { Fix, FixAccuracy } from '../../core/model';
 import type { Positioning } from '../ports';
+import { lifecycle } from './lifecycle';
 import NativePhone from './specs/NativePhone';
 
 const IOS_ACCURACY: Record<FixAccuracy, AccuracyIOS> = {
@@ -66,7 +67,15 @@ const currentFix: Positioning['currentFix'] = wanted =>
 
 export function createPositioning(): Positioning {
   let watchId: number | null = null;
-  let watcher: { onFix: (fix: Fix) => void } | null = null;
+  let watcher: { accuracy: FixAccuracy; onFix: (fix: Fix) => void } | null =
+    null;
+
+  // A watch that Siri began in the background may not have been allowed to start.
+  lifecycle.onChange(isForeground => {
+    if (isForeground && watcher) {
+      retuneRunningWatch(watcher.accuracy);
+    }
+  });
 
   function deliver(position: GeoPosition) {
     const fix = toFix(position);
@@ -84,7 +93,7 @@ export function createPositioning(): Positioning {
 
   return {
     watch(accuracy, onFix) {
-      const thisWatcher = { onFix };
+      const thisWatcher = { accuracy, onFix };
       watcher = thisWatcher;
       if (watchId === null) {
         // No error handler: iOS keeps trying, and lost access shows in the grants.

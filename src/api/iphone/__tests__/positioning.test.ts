@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import type { Positioning } from '../../ports';
 import { native, nativeError, settle } from './nativeBoundary';
 
@@ -14,6 +14,8 @@ const library = {
 };
 NativeModules.RNFusedLocation = library;
 const positioning: Positioning = require('../positioning').createPositioning();
+const reportAppState = jest.mocked(AppState.addEventListener).mock
+  .lastCall?.[1] as (state: string) => void;
 
 const position = (accuracy: number, timestamp = Date.now()) => ({
   coords: { latitude: 51.5, longitude: -0.1, accuracy },
@@ -69,6 +71,15 @@ describe('watch', () => {
     phoneReports(5);
     expect(onFix).toHaveBeenCalledTimes(1);
     expect(accuraciesSet()).toEqual(['hundredMeters', 'nearestTenMeters']);
+  });
+
+  test('is started again when the app is opened, unless it was stopped', () => {
+    const stop = positioning.watch('near', () => {});
+    reportAppState('background');
+    reportAppState('active');
+    stop();
+    reportAppState('active');
+    expect(accuraciesSet()).toEqual(['hundredMeters', 'hundredMeters']);
   });
 
   test.each(['before', 'after'])(
