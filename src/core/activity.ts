@@ -1,0 +1,35 @@
+import { minutesLateOnTheWay } from './leaveTime';
+import type { ActivityState, RunningTrip } from './model';
+import { ACTIVITY_LIFETIME } from './thresholds';
+
+function nextPhaseOf({
+  state,
+  readyAt,
+  leaveAt,
+}: RunningTrip): ActivityState['next'] {
+  if (state === 'relax')
+    return { at: readyAt, phase: 'getReady', targetAt: leaveAt };
+  return state === 'getReady'
+    ? { at: leaveAt, phase: 'leave', targetAt: leaveAt }
+    : null;
+}
+
+export function activityStateOf(trip: RunningTrip): ActivityState {
+  const { etaAt, leaveAt } = trip;
+  const next = nextPhaseOf(trip);
+  return {
+    phase: trip.state,
+    destinationName: trip.destinationName,
+    targetAt: next?.at ?? etaAt ?? leaveAt,
+    leaveAt,
+    etaAt,
+    lateMin: etaAt === null ? null : minutesLateOnTheWay(trip, etaAt),
+    next,
+  };
+}
+
+/** For a trip whose activity is not on the phone: did the user take it away? */
+export const wasActivityDismissed = (trip: RunningTrip, now: number) =>
+  trip.isActivityDismissed ||
+  (trip.activityStartedAt !== null &&
+    now - trip.activityStartedAt < ACTIVITY_LIFETIME);

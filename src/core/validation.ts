@@ -1,0 +1,60 @@
+import { isOnEarth } from './geo';
+import type { FoundPlace } from './model';
+import { FURTHEST_DEADLINE, MINUTE_LIMITS } from './thresholds';
+
+export type MinutesField = keyof typeof MINUTE_LIMITS;
+
+export interface TripDraft {
+  destination: FoundPlace | null;
+  /** Null when a paste gave no time. */
+  deadline: number | null;
+  bufferMin: number;
+  warningMin: number;
+  /** Used only if Maps gives no drive time. */
+  manualDriveMin?: number;
+}
+
+export type DeadlineFault = 'missing' | 'past' | 'tooFar';
+
+export type DraftFaults = Partial<
+  { destination: 'missing'; deadline: DeadlineFault } & Record<
+    MinutesField,
+    'outOfRange'
+  >
+>;
+
+/** NaN for anything but a whole number, with or without its unit. */
+export function parseMinutes(text: string): number {
+  const digits = /^(\d{1,9})(?:[.,]0)?\s*(?:m|mins?|minutes?)?\.?$/i.exec(
+    text.trim(),
+  );
+  return digits ? Number(digits[1]) : NaN;
+}
+
+export function areMinutesValid(field: MinutesField, minutes: number): boolean {
+  const { least, most } = MINUTE_LIMITS[field];
+  return Number.isInteger(minutes) && minutes >= least && minutes <= most;
+}
+
+export function deadlineFault(
+  deadline: number | null,
+  now: number,
+): DeadlineFault | null {
+  if (deadline === null || Number.isNaN(deadline)) return 'missing';
+  if (deadline <= now) return 'past';
+  return deadline - now > FURTHEST_DEADLINE ? 'tooFar' : null;
+}
+
+export function draftFaults(draft: TripDraft, now: number): DraftFaults {
+  const faults: DraftFaults = {};
+  if (!draft.destination || !isOnEarth(draft.destination))
+    faults.destination = 'missing';
+  const deadline = deadlineFault(draft.deadline, now);
+  if (deadline) faults.deadline = deadline;
+  for (const field of Object.keys(MINUTE_LIMITS) as MinutesField[]) {
+    const minutes = draft[field];
+    if (minutes !== undefined && !areMinutesValid(field, minutes))
+      faults[field] = 'outOfRange';
+  }
+  return faults;
+}

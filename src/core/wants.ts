@@ -1,0 +1,52 @@
+import { arrivalDueAt } from './arrival';
+import { nextRecalculationAt } from './cadence';
+import type { FixAccuracy, Grants, RunningTrip } from './model';
+import type { PlannerState } from './state';
+import { LIVE_TRAFFIC_HORIZON } from './thresholds';
+import { isLeavingFarOff } from './traffic';
+import { expiryOf } from './trip';
+
+export const isLocationAllowed = (grants: Grants | null) =>
+  grants?.location === 'always' || grants?.location === 'whileInUse';
+
+const mayFollow = ({ grants, isForeground }: PlannerState) =>
+  grants?.location === 'always' || (isForeground && isLocationAllowed(grants));
+
+/** Days of precise location would drain the battery for nothing. */
+export function accuracyFor(trip: RunningTrip, now: number): FixAccuracy {
+  if (trip.state === 'onMyWay') return 'exact';
+  return isLeavingFarOff(trip.leaveAt, now) ? 'coarse' : 'near';
+}
+
+export const wantedWatch = (
+  state: PlannerState,
+  now: number,
+): FixAccuracy | null =>
+  state.running && mayFollow(state)
+    ? accuracyFor(state.running.trip, now)
+    : null;
+
+/** Stays on while the grants are unknown: that relaunch may be what is running now. */
+export const wantsRelaunchOnMove = ({ running, grants }: PlannerState) =>
+  running !== null && (grants === null || grants.location === 'always');
+
+export const recalculationDueAt = (state: PlannerState) =>
+  state.running && mayFollow(state)
+    ? nextRecalculationAt(state.running.trip, state.running.tracking)
+    : Infinity;
+
+/** The next instant at which time alone changes something, or Infinity. */
+export function nextWakeAt(state: PlannerState, now: number): number {
+  if (!state.running) return Infinity;
+  const { trip, tracking } = state.running;
+  const ahead = (instant: number | null) =>
+    instant !== null && instant > now ? instant : Infinity;
+  return Math.min(
+    ahead(recalculationDueAt(state)),
+    ahead(trip.leaveAt - LIVE_TRAFFIC_HORIZON),
+    ahead(trip.readyAt),
+    ahead(trip.leaveAt),
+    ahead(arrivalDueAt(trip, tracking)),
+    expiryOf(trip),
+  );
+}
