@@ -1,0 +1,41 @@
+import type { Clock } from '../api/ports';
+
+export class TimeLimitError extends Error {}
+
+/** Rejects with a TimeLimitError if the work takes longer, and tells `onLate` should it still finish. */
+export function withinTime<T>(
+  clock: Clock,
+  limitMs: number,
+  work: Promise<T>,
+  onLate?: () => void,
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    let isLate = false;
+    const stopTimer = clock.after(limitMs, () => {
+      isLate = true;
+      reject(new TimeLimitError());
+    });
+    work.then(
+      value => {
+        stopTimer();
+        resolve(value);
+        if (isLate) onLate?.();
+      },
+      error => {
+        stopTimer();
+        reject(error);
+      },
+    );
+  });
+}
+
+/** Waits for the work, but no longer than this, and whatever its outcome. */
+export const waitAtMost = (
+  clock: Clock,
+  limitMs: number,
+  work: Promise<unknown>,
+) =>
+  withinTime(clock, limitMs, work).then(
+    () => {},
+    () => {},
+  );
