@@ -1,0 +1,23 @@
+import { minutesLate } from '../../src/core/leaveTime';
+import { isTrafficStale } from '../../src/core/tracking';
+import type { Rig } from '../rig';
+
+export function lookAt(rig: Rig) {
+  const { alerts, liveActivity, positioning, clock } = rig.phone;
+  const { trip, trafficFailure, history } = rig.runtime.snapshot();
+  const minuteOf = (instant: number | null = null) =>
+    instant === null ? null : rig.minuteAt(instant);
+  return {
+    state: trip?.state ?? null,
+    readyAt: minuteOf(trip?.readyAt),
+    leaveAt: minuteOf(trip?.leaveAt),
+    etaAt: minuteOf(trip?.etaAt),
+    lateMin: trip && minutesLate(trip, clock.now()),
+    stale: trip !== null && isTrafficStale(trip, trafficFailure, clock.now()),
+    history: history.map(ended => ended.state),
+    tracking: positioning.watcher !== null,
+    readyAlertAt: minuteOf(alerts.pendingAt('ready')),
+    leaveAlertAt: minuteOf(alerts.pendingAt('leave')),
+    activity: liveActivity.running?.state.phase ?? null,
+  };
+}
