@@ -34,9 +34,12 @@ export function buildReleaseBundle(root: string, outDir: string): ReleaseBundle 
     join(root, 'node_modules/hermes-compiler/hermesc', host, 'hermesc'),
     ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecode, script],
   );
-  const { sources } = JSON.parse(readFileSync(sourceMap, 'utf8')) as { sources: string[] };
+  // Metro writes an index map, with a section for each module.
+  const { sections } = JSON.parse(readFileSync(sourceMap, 'utf8')) as {
+    sections: { map: { sources: string[] } }[];
+  };
   return {
-    sources: sources.map(source => relative(root, source)),
+    sources: sections.flatMap(({ map }) => map.sources).map(source => relative(root, source)),
     bytecodeBytes: statSync(bytecode).size,
   };
 }
