@@ -1,14 +1,14 @@
 import { anyOf, anyWordOf, either } from '../text/patterns';
 import { textBefore } from '../text/spans';
 import type { TextSpan } from '../types';
-import { findStreets, type Street } from './streets';
+import { findStreets } from './streets';
 import { findLabelledVenue, findMentionedVenue } from './venue';
 
 export interface Place {
   address: TextSpan | null;
   /** A place name, only when there is no address. */
   venue: TextSpan | null;
-  /** The number and name of every street seen, chosen or not. */
+  /** Every address seen, chosen or not. */
   streets: TextSpan[];
 }
 
@@ -22,14 +22,14 @@ const UP_TO_ADDRESS = String.raw`(?:[^\n.!?;]{0,45}|:?\n{1,2}(?:[^\n:]{1,40}\n)?
 
 const NOT_THE_DESTINATION = new RegExp(
   anyWordOf(`
-    (?:old|former|previous|billing|mailing|postal|shipping|registered|corporate|head)_(?:address|office|location|rooms|premises|site|clinic|shop|store)
+    (?:old|former|previous|billing|mailing|postal|shipping|registered|corporate|head|home|customer|patient|delivery)_(?:address|office|location|rooms|premises|site|clinic|shop|store)
     (?:bill|billed|ship|shipped|sold|remit|write)_to (?:payments?|checks|cheques)_to
-    formerly previously no_longer registered_in headquarters hq your_address
+    formerly previously used_to_be no_longer registered_in headquarters hq your_address
     (?:moved|relocated|moving)_from instead_of not_(?:go_to|come_to|at) not(?=_$)
     sent_(?:by|for|on_behalf) powered_by copyright`) + UP_TO_ADDRESS,
 );
 const TAKES_IT_BACK = new RegExp(
-  `${anyWordOf('new now moved_to instead(?!_of) but')}[^\\n.!?;]{0,35}$|\\bto $`,
+  `${anyWordOf('new now (?:moved|relocated).{0,40}_to instead(?!_of) but')}[^\\n.!?;]{0,35}$`,
 );
 const SECOND_STOP = new RegExp(
   anyWordOf('drop[-_]?off return(?:ing)? parking park_at car_park') +
@@ -55,13 +55,12 @@ const SIGN_OFF = either(
 );
 const IS_SHUT = /^[^\n.!?;]{0,12}\b(?:is|are|has|have) (?:now )?closed/;
 
-function rankOf(text: string, street: Street): number {
-  const lead = textBefore(text, street.start, LEAD_LENGTH);
+function rankOf(text: string, street: TextSpan, previousEnd: number): number {
+  const leadLength = Math.min(LEAD_LENGTH, street.start - previousEnd);
+  const lead = textBefore(text, street.start, leadLength);
   const trail = text.slice(street.end, street.end + TRAIL_LENGTH);
   const warning = NOT_THE_DESTINATION.exec(lead)?.[0];
-  const isTakenBack =
-    warning && TAKES_IT_BACK.test(warning.replace(/^[a-z]+ (?:\w+ )?to /, ''));
-  if ((warning && !isTakenBack) || IS_SHUT.test(trail)) {
+  if ((warning && !TAKES_IT_BACK.test(warning)) || IS_SHUT.test(trail)) {
     return RANK.never;
   }
   if (SECOND_STOP.test(lead)) {
@@ -83,12 +82,11 @@ function rankOf(text: string, street: Street): number {
 
 /** Picks the destination: the first of the best-ranked addresses, or a venue. */
 export function findPlace(text: string): Place {
-  const found = findStreets(text);
-  const streets = found.map(({ start, nameEnd }) => ({ start, end: nameEnd }));
-  let best: Street | null = null;
+  const streets = findStreets(text);
+  let best: TextSpan | null = null;
   let bestRank = RANK.never;
-  for (const street of found) {
-    const rank = rankOf(text, street);
+  for (const [index, street] of streets.entries()) {
+    const rank = rankOf(text, street, streets[index - 1]?.end ?? 0);
     if (rank > bestRank) {
       best = street;
       bestRank = rank;

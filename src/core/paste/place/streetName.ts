@@ -47,7 +47,7 @@ function belongsInName(word: string, before: Word[]): boolean {
     SENTENCE_WORDS.has(word) ||
     UNIT_TYPES.has(word) ||
     MEASURE.test(word) ||
-    /^(?:min|mins|minutes?|hours?|miles|seats?|tickets?)$/.test(word)
+    /^(?:min|mins|minutes?|hours?|miles|seats?|tickets?|car)$/.test(word)
   );
 }
 
@@ -149,6 +149,9 @@ export function readStreetName(
   // "14 May Street" is a street, and "14 May High Street Clinic" is a date.
   const needsTypeNext = MONTH_NAME.test(first.text) || first.text === 'a';
   if (needsTypeNext && !isStreetType(second?.text ?? '')) {
+    return null;
+  }
+  if (first.text === 'mile' && second?.text !== 'end') {
     return null;
   }
   const name = routeName(words) ?? typedName(words) ?? untypedName(words);

@@ -1,5 +1,11 @@
 import { MONTH, WEEKDAY } from '../text/calendarWords';
-import { anyOf, LETTER, matchAt, wordSet } from '../text/patterns';
+import {
+  anyOf,
+  LETTER,
+  matchAt,
+  MOST_MATCHES,
+  wordSet,
+} from '../text/patterns';
 import type { TextSpan } from '../types';
 import {
   COUNTED_THINGS,
@@ -34,13 +40,12 @@ const AFTER_BOOKING = new RegExp(
 );
 const POSTCODE = new RegExp(`${LETTERED_POSTCODE}\\b`, 'y');
 const DAY_NAME = new RegExp(`^(?:${MONTH}|${WEEKDAY})$`);
-const AMPERSAND = / (?:&|and)(?= )/y;
 
 const NEVER_SEARCHED = wordSet(`
   dr mr mrs ms miss mx prof doctor attn name guest host customer patient online
   virtual zoom teams skype webex google video remote tbd tba tbc none https http
   www home work reception desk front least once midday midnight half quarter
-  checkout no meeting conference room pin password welcome good sent reminder`);
+  checkout no meeting conference room pin pnr id locator number passcode password welcome good sent reminder`);
 const NAME_LINKS = wordSet('the of upon');
 const ALSO_SURNAMES = wordSet(`
   hall park church temple lodge house lane street beach pool tower marina kitchen`);
@@ -92,11 +97,7 @@ function readPhrase(text: string, start: number): Phrase | null {
     }
     words.push(word.text);
     end = NAME_LINKS.has(word.text) ? end : word.end;
-    offset =
-      word.end +
-      (text[word.end + 1] === '&'
-        ? (matchAt(AMPERSAND, text, word.end)?.[0].length ?? 0)
-        : 0);
+    offset = word.end + (text.startsWith(' & ', word.end) ? ' &'.length : 0);
   }
   return end > start ? { start, end, words, hasPostcode: false } : null;
 }
@@ -113,7 +114,11 @@ function firstPhraseAfter(
   isPlace: (phrase: Phrase) => boolean,
 ): TextSpan | null {
   opener.lastIndex = 0;
-  for (let match = opener.exec(text); match; match = opener.exec(text)) {
+  for (let tries = 0; tries < MOST_MATCHES; tries++) {
+    const match = opener.exec(text);
+    if (!match) {
+      break;
+    }
     const start = match.index + match[0].length;
     opener.lastIndex = Math.max(start, match.index + 1);
     const phrase = readPhrase(text, start);

@@ -50,14 +50,14 @@ export const SENTENCE_WORDS = wordSet(`
   not any all each per only also just then now again about around please pls
   thanks thank thx regards cheers sincerely hi hello dear see call text reply
   bring ring ask use enter come arrive allow take get go let visit email contact
-  tel ph phone fax mobile ref reference order total code confirmation booking
+  tel ph phone fax ref reference order total code confirmation booking
   reservation appointment appt date time parking directions map questions note
   cancel confirm unsubscribe today tomorrow tonight yesterday am pm noon ok`);
 
 /** What a number counts when it is no house number. */
 export const COUNTED_THINGS = wordSet(`
   min mins minute minutes hr hrs hour hours day days night nights week weeks
-  month months year years miles km metres meters yards ft feet blocks stops
+  month months year years space hole course miles km metres meters yards ft feet blocks stops
   people persons person guest guests adult adults child children kids players
   passengers seat seats ticket tickets item items bags spaces spots rooms tables
   bed beds bedroom bedrooms car cars holes courses points lanes x pax percent

@@ -10,7 +10,7 @@ export interface Word extends TextSpan {
 
 const WORD = `[${LETTER}\\d#][${LETTER}\\d']{0,24}(?:-[${LETTER}\\d]{1,15}){0,2}`;
 // A label, a clock time, a link or an e-mail address is never part of a place.
-const WORD_END = `(?![${LETTER}\\d'@:/]|[.-]\\d|\\.[a-z]{3}|-[a-z])`;
+const WORD_END = `(?![${LETTER}\\d'@:/]|[.-]\\d|\\.[a-z]{3}|-[a-z]|[.+_-][\\w.+-]{0,40}@|_)`;
 const GAP = String.raw`\.?(?: ?,)?[ \n]?`;
 const NEXT_WORD = new RegExp(`(${GAP})(${WORD})${WORD_END}`, 'y');
 const PHRASE_END = /$|[\n.,;!?)]| ?[-(|\u00b7\u2022]| [^\w\s&#]/y;

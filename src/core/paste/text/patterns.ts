@@ -20,16 +20,28 @@ export function matchAt(sticky: RegExp, text: string, offset: number) {
   return sticky.exec(text);
 }
 
-/** Visits the matches of a global pattern, without the copy `matchAll` makes. */
+/** Far more dates, times or numbers than any confirmation holds. */
+export const MOST_MATCHES = 3000;
+
+/**
+ * Visits the matches of a global pattern, without the copy `matchAll` makes.
+ * Returns false if it gave up because there were more than `most`.
+ */
 export function forEachMatch(
   global: RegExp,
   text: string,
   visit: (match: RegExpExecArray) => void,
-) {
+  most = Infinity,
+): boolean {
   global.lastIndex = 0;
+  let count = 0;
   for (let match = global.exec(text); match; match = global.exec(text)) {
+    if (++count > most) {
+      return false;
+    }
     visit(match);
   }
+  return true;
 }
 
 /** Latin letters, accented ones too, for use inside a character class. */

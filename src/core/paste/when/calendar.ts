@@ -1,5 +1,5 @@
 import { DAY } from '../../time/units';
-import { localDayAt } from '../../time/zone';
+import { localDayAt, wallTimeAt } from '../../time/zone';
 import type { PasteContext } from '../types';
 import type { CalendarDate, DayMention } from './dayMentions';
 
@@ -10,6 +10,8 @@ export interface Calendar {
   /** Days since 1970, as the phone's zone counts them. */
   today: number;
   year: number;
+  /** Minutes after midnight. */
+  minuteNow: number;
   order: 'monthFirst' | 'dayFirst' | 'either';
 }
 
@@ -30,10 +32,11 @@ function orderOf(locale: string): Calendar['order'] {
 }
 
 export function calendarOf({ now, timeZone, locale }: PasteContext): Calendar {
-  const today = localDayAt(now, timeZone);
+  const { year, hour, minute } = wallTimeAt(now, timeZone);
   return {
-    today,
-    year: new Date(today * DAY).getUTCFullYear(),
+    today: localDayAt(now, timeZone),
+    year,
+    minuteNow: hour * 60 + minute,
     order: orderOf(locale),
   };
 }

@@ -1,4 +1,4 @@
-import { forEachMatch, matchAt } from '../text/patterns';
+import { forEachMatch, matchAt, MOST_MATCHES } from '../text/patterns';
 import { BLANK, textBefore } from '../text/spans';
 import type { TextSpan } from '../types';
 import { ZONE_AFTER_CLOCK } from './zoneNames';
@@ -15,6 +15,8 @@ export interface ClockMention extends TextSpan {
   zone: string | null;
 }
 
+// Most figures are no time, so many more are looked at than are kept.
+const MOST_FIGURES = 4 * MOST_MATCHES;
 const STARTS_FIGURE = String.raw`(?<![\w$\u00a3\u20ac#/+]|\d[:.,])`;
 const MERIDIEM = String.raw`(?:\s?([ap])(?:\. ?m\b\.?|m\b)|([ap])\b)`;
 const HOUR_AND_MINUTE = String.raw`(\d{1,2})(?:([:.h]| (?=\d\d ?[ap]m\b)|(?=\d\d(?!\d)))(\d\d)(?::\d\d(?:\.\d{3})?)?)?`;
@@ -30,14 +32,19 @@ const RANGE_END = new RegExp(
   String.raw`${RANGE_LINK}(?:(\d{1,2})(?:[:.]\d\d)?(?:${MERIDIEM}| noon)|noon)`,
   'y',
 );
-const RANGE_OF_DOTTED = new RegExp(
-  String.raw`${RANGE_LINK}\d{1,2}\.\d\d\b`,
+const CONFIRMS_DOTTED = new RegExp(
+  String.raw`${RANGE_LINK}\d{1,2}\.\d\d\b|,? (?:on )?${BLANK}`,
   'y',
 );
 const INTRODUCES_TIME = new RegExp(
   String.raw`(?:\b(?:at|by|around|from|between|time:?)|@|${BLANK},?)\s?$`,
 );
-const INTRODUCES_HOUR = /(?:\b(?:at|by|around)|@) ?$/;
+const OPENS_RANGE = new RegExp(
+  String.raw`(?:^|\n|(?:\b(?:at|from|between|time:)|@|${BLANK},?) )$`,
+);
+const NUMBERS_SOMETHING_ELSE =
+  /\b(?:room|table|of|gate|bay|unit|court|lane|floor|level|session|grade) $/;
+const INTRODUCES_HOUR = /(?:\b(?:at|by|around|half|past)|@) ?$/;
 const ENDS_BARE_HOUR = new RegExp(
   String.raw`$|[\n.,;!?)]| (?:${BLANK}|sharp|at\b|on\b|in the|for\b|with\b|-)`,
   'y',
@@ -92,12 +99,13 @@ function halfOf(text: string, match: RegExpExecArray): Half | null {
     return suffix.includes('clock') ? 'bare' : null;
   }
   const lead = textBefore(text, match.index, 10);
-  const shared =
-    /\b(?:room|table|for|gate|bay|unit) $/.test(lead) && !minuteText
-      ? null
-      : halfFromRangeEnd(text, end, hour);
-  if (shared) {
+  const shared = halfFromRangeEnd(text, end, hour);
+  if (shared && (minuteText || text[end] !== ' ' || OPENS_RANGE.test(lead))) {
     return shared;
+  }
+  if (shared) {
+    // "Guests: 2 - 7pm" may be a range, and "room 2 - 7pm" is not.
+    return NUMBERS_SOMETHING_ELSE.test(lead) ? null : 'unreadable';
   }
   if (!minuteText) {
     return hour <= 12 &&
@@ -111,7 +119,7 @@ function halfOf(text: string, match: RegExpExecArray): Half | null {
     separator === '.' &&
     !suffix &&
     !INTRODUCES_TIME.test(lead) &&
-    !matchAt(RANGE_OF_DOTTED, text, end)
+    !matchAt(CONFIRMS_DOTTED, text, end)
   ) {
     return null;
   }
@@ -158,15 +166,20 @@ function readClock(text: string, match: RegExpExecArray): ClockMention | null {
   return clock;
 }
 
-/** Every time of day in a text whose dates are blanked out, in order. */
+/** Every time of day in a text whose dates are blanked out. None for too many. */
 export function findClockMentions(text: string): ClockMention[] {
   const clocks: ClockMention[] = [];
-  forEachMatch(CLOCK, text, match => {
-    const clock = readClock(text, match);
-    if (clock) {
-      clocks.push(clock);
-      CLOCK.lastIndex = clock.end;
-    }
-  });
-  return clocks;
+  const isComplete = forEachMatch(
+    CLOCK,
+    text,
+    match => {
+      const clock = readClock(text, match);
+      if (clock) {
+        clocks.push(clock);
+        CLOCK.lastIndex = clock.end;
+      }
+    },
+    MOST_FIGURES,
+  );
+  return isComplete ? clocks : [];
 }

@@ -18,49 +18,78 @@ export const MAIL_HEADER = /(?:^|\n)(?:subject: |(?:from|to|cc): [^\n]*@)/;
 /** The lead gives a time that no longer holds. */
 export const REPLACED_LEAD = either(
   anyWordOf(
-    'previous(?:ly)? original(?:ly)? old former(?:ly)? was were instead_of rather_than',
+    'previous(?:ly)? original(?:ly)? old(?=:|_(?:time|date|slot|app|book|res)) former(?:ly)? was were instead_of rather_than',
   ),
   String.raw`\b${CHANGED}\b.{0,40}\bfrom:?\s?$`,
   String.raw`\bnot(?: at| on)? $`,
+  anyWordOf(`
+    (?<!if_you_)(?:can'?t|cannot|won't|couldn't|unable_to|not_able_to)_(?:do|make|fit|see|offer|be)
+    (?:need|have|has|had)_to_(?:move|change|postpone|rearrange) no_longer
+    no_(?:availability|slots|space|tables|appointments|class) fully_booked`),
 );
 export const REPLACED_TRAIL = new RegExp(
-  String.raw`^[^,;]{0,45}?\b(?:(?:has|have|had|is|was|needs to|has to)(?: now)?(?: been| be| being)? (?:${CHANGED}|no longer|not available|unavailable|full)|is now(?! (?:confirmed|booked|ready|scheduled)))\b`,
+  String.raw`^[^,;]{0,45}?\b(?:(?:has|have|had|is|was|needs to|has to)(?: now)?(?: been| be| being)? (?:${CHANGED}|no longer|not available|unavailable|full|off|taken|not (?:going|happening|possible))|is now(?! (?:confirmed|booked|ready|scheduled)))\b`,
 );
 export const ANNOUNCES_CHANGE = new RegExp(`\\b(?:${CHANGED}|move|change)\\b`);
 
+const SENDER_PREFIX = String.raw`(?<!cancel[a-z]*|policy|hours|times|deadline|refunds?|changes): (?=your|the|we|you|hi)`;
+
 /** What follows these words is the booking, whatever came before them. */
 export const TURN = new RegExp(
-  String.raw`\b(?:but|now|new (?:time|date|appointment|slot)|see you|${CHANGED} (?:it |you )?(?:to|for|until)|(?:was|were) (?:successfully )?(?:booked|confirmed|made|scheduled) for|will be ready|(?:is|are) ready|ready (?:for|at|by|from)|(?:,|and|-) (?:your|you're|we'll|we have you)|(?:is|are) (?:booked|confirmed|scheduled|set)|(?:received|placed|paid|issued) for)\b`,
+  `${anyWordOf(`
+    but now new_(?:time|date|appointment|slot) (?:see|expecting)_you we_have_you
+    ${CHANGED}_(?:it_|you_)?(?:to|for|until) (?:received|placed|paid|issued)_for
+    (?:was|were)_(?:successfully_)?(?:booked|confirmed|made|scheduled)_for
+    (?:is|are|will_be)_(?:ready|waiting|booked|confirmed|scheduled|set)
+    ready_(?:for|at|by|from)`)}|(?:,|\\band|-) (?:your|you're|we'll)\\b|${SENDER_PREFIX}`,
   'g',
 );
 
 const STAMP = anyWordOf(`
   sent received printed issued generated created placed ordered paid purchased
-  posted submitted processed charged billed shipped dispatched signed dated as_of
-  last_updated (?:booked|made|confirmed|reserved|updated)(?=(?:_on)?:_?$)
+  posted submitted processed charged billed shipped dispatched dated as_of
+  
   (?:order|purchase|invoice|payment|transaction|issue|receipt)_(?:date|time)
-  date_of_(?:birth|issue|purchase) dob born last_(?:visit|seen) missed arrived`);
+  date_of_(?:birth|issue|purchase) dob born arrived`);
+const ERRAND = anyWordOf(`
+  (?:call|phone|ring|text|email|contact)_(?:us|me|you) ^(?:call|phone|ring)(?=_)
+  (?:please|to|or|we'll|will)_(?:call|phone|ring|send|text|email) offer sale held
+  hold fast fasting eat drink take_(?:your|the)_(?:first|last|tablets?|dose)`);
+const ENDING = anyWordOf(`
+  duration length running_time allow(?=_$) lasts takes(?=_$) ends? ending finish(?:es|ed)? return(?:s|ed|ing)? back_(?:by|at) due_back
+  check(?:ing)?[-_]?out lands? landing eta (?:flight|train|bus|coach|ferry).{0,30}_arriv[a-z]+`);
 const CUT_OFF = anyWordOf(`
   cancel[a-z]* refund[a-z]* reschedule amend changes deadline cut-?off expir[a-z]*
-  valid rsvp respond reply (?:please|to|must|^)_?confirm(?=_by|_before|_(?:your|the|it)_[a-z]+_(?:by|before))
-  let_us_know tell_us notify pay (?:payment|balance|deposit|forms?)_(?:is_|are_)?due
-  (?:call|phone|ring|text|email|contact)(?:_us|_me|_you) (?:please|to|or|we'll|will)_(?:call|phone|ring)
-  ^(?:call|phone|ring)(?=_) offer sale submit complete register order_by held hold
-  fast fasting eat drink food latest`);
-const OPENING_HOURS = anyWordOf(`
-  (?<!\\d_|\\d-)hours (?<!doors_|gates_|check-in_)opens?(?!_(?:house|day|evening|mic|home|gym))
-  opening_times close closes closed closing shuts? locked daily weekdays weekends
-  every available_(?:from|until) happy_hour served last_(?:orders|entry|admission)`);
-const ENDING = anyWordOf(`
-  ends? ending finish(?:es|ed)? done_by over_by return(?:s|ed|ing)? back_(?:by|at) due_back
-  check[-_]?out lands? landing (?:estimated|scheduled)_arrival eta`);
-const LIMIT = String.raw`\b(?:until|till?|through|thru|before|after)(?: the)?\s$`;
+  valid rsvp latest last_(?:chance|day|time|date|visit|seen|orders|entry|admission)
+  missed (?:payment|balance|deposit|fees?|forms?|bill|invoice|rent)_(?:[^_]+_){0,3}due`);
+const LIMIT = String.raw`\b(?:until|till?|through|thru|before|after)(?: the)? $`;
 
 /** The lead is about something other than being there. */
-export const ASIDE_LEAD = either(STAMP, CUT_OFF, OPENING_HOURS, ENDING, LIMIT);
+export const ASIDE_LEAD = either(STAMP, ERRAND, ENDING);
+/** As `ASIDE_LEAD`, even when it goes on to name the booking. */
+export const CUT_OFF_LEAD = either(CUT_OFF, LIMIT);
+/** "We sent the forms for your visit on": the time is the visit's. */
+export const NAMES_BOOKING = new RegExp(
+  `${anyWordOf(`
+    appointment appt visit booking reservation session class lesson consultation
+    meeting interview table pick[-_]?up collection`)}(?: (?:is|on|for|at|time)|:)* $`,
+);
+export const OPENING_HOURS = new RegExp(
+  anyWordOf(`
+    (?<!\\d_|\\d-)hours opening_times close closes closed closing shuts? locked
+    (?<!doors_|gates_|check-in_)opens?(?!_(?:house|day|evening|mic|home|gym))
+    daily weekdays weekends every happy_hour served staffed (?:lines|available|free)_from`),
+);
+/** A time given with "by" is the booking only if it is for being there. */
+export const DUE_BY = /\b(?:by|no later than)\s(?:$|\d|noon|mid)/;
+export const BEING_THERE = new RegExp(
+  anyWordOf(`
+    arriv[a-z]* be_(?:here|there|at|in|seated) get_(?:here|there|to) pick(?:ed|up)?
+    collect[a-z]* ready check(?:ed)?[-_]?in come report meet bring drop stop swing pop`),
+);
 export const ASIDE_TRAIL = either(
   String.raw`^[^,]{0,20}\b(?:to (?:cancel|reschedule|confirm|avoid|change|keep)|for a (?:full )?refund)\b`,
-  String.raw`^\W{0,3}(?:daily|weekdays|weekends|every|7 days|the (?:night|day|evening) before|${WEEKDAY} ?(?:-|to\b))`,
+  String.raw`^\W{0,3}(?:closed|daily|weekdays|weekends|every|7 days|the (?:night|day|evening) before|${WEEKDAY} ?(?:-|to\b))`,
   String.raw`^ is the (?:deadline|cut-?off|last)`,
 );
 export const WEEKDAY_RANGE = new RegExp(
@@ -69,18 +98,31 @@ export const WEEKDAY_RANGE = new RegExp(
 
 /** With no time beside it, "today" in these leads is only a figure of speech. */
 export const PLEASANTRY = new RegExp(
-  anyWordOf(
-    'thanks? call(?:ing|ed)? book join visit_us speaking chatting talking',
-  ),
+  anyWordOf(`
+    thanks? call(?:ing|ed)? book join visit_us speaking chatting talking reply
+    confirm(?=_$) pay(?=_$) order(?=_$)`),
 );
 
-/** One end of a journey or a hire, which is an aside when the other is given. */
+/** Once a journey or a hire has started, its other end is an aside. */
+export const NEAR_END = new RegExp(
+  anyWordOf('depart(?:s|ure|ing)? dep leaves pick[-_]?up collect(?:ion)?'),
+);
 export const FAR_END = new RegExp(
-  anyWordOf('arriv(?:es|al|ing) arr drop[-_]?off'),
+  anyWordOf('arriv(?:es|ing) arrival(?!_time) arr drop[-_]?off'),
 );
-export const JOURNEY = new RegExp(
-  anyWordOf('depart(?:s|ure|ing)? dep leaves flight train rental hire'),
+
+/** "Confirmed: 9am" is a stamp if that is past, and otherwise the booking. */
+export const MAY_BE_STAMP =
+  /\b(?:booked|made|confirmed|reserved|updated|date|time)(?: on| at)?:? $/;
+
+/** "Today" lends itself to a time elsewhere only if it is said to be the day. */
+export const STATES_THE_DAY = new RegExp(
+  `(?:\\b${anyOf(`
+    is are for ready see_you (?:collect|pick)[a-z_]{0,12}
+    (?:an?|your)_(?:[a-z]+_)?(?:appointment|appt|reservation|session|class|lesson)`)}|:) (?:later )?$`,
 );
+export const CONFIRMS_THE_DAY =
+  /^(?: is|'s) (?:the (?:big )?day|confirmed|booked|your)\b/;
 
 /** The wording is about turning up. */
 export const ATTENDANCE = new RegExp(
@@ -94,7 +136,7 @@ export const ATTENDANCE = new RegExp(
 );
 
 export const CALLED_OFF = either(
-  String.raw`(?<!\b(?:if|when|unless|once)\b[^.\n]{0,50})\b(?:has been|have been|was|is|is now|we've|we have|you've|you have)(?: successfully)? (?:cancell?ed|called off)\b`,
+  String.raw`\b(?:cancell?ed|called off)\b(?<=\b(?:has been|have been|was|is|now|we've|you've|have)(?: successfully)? [a-z ]{8,10})(?<!\b(?:if|when|unless|once)\b[^.\n]{0,70})`,
   String.raw`(?:^|\n)(?:subject: |status: )?(?:[a-z]+ ){0,2}cancell?ed(?: event)?(?:$|[\n:!.]| -)`,
   String.raw`\b(?:cancellation confirm|(?:had|have|need) to cancel your|postponed until further)`,
 );

@@ -4,7 +4,7 @@ import {
   WEEKDAY,
   weekdayNumber,
 } from '../text/calendarWords';
-import { anyOf, anyWordOf, forEachMatch } from '../text/patterns';
+import { anyOf, anyWordOf, forEachMatch, MOST_MATCHES } from '../text/patterns';
 import { spanOf } from '../text/spans';
 import type { TextSpan } from '../types';
 
@@ -39,7 +39,7 @@ const VAGUE = anyWordOf(String.raw`
   (?:weeks?|fortnight|months?|years?|days?)_(?:from_|after_)?(?:today|tomorrow)
   (?:today|tomorrow)_(?:week|fortnight) (?:today|tomorrow)_or_(?:on_)?[a-z]*(?:day|tomorrow)
   (?:next|last|following)_(?:week|weekend|month|year|day|morning|${WEEKDAY})
-  in_(?:\d{1,2}|an?|one|two|three|four|six)_(?:days?|weeks?|months?)`);
+  in_(?:\d{1,2}|an?|one|two|three|four|six)_(?:days?|weeks?|fortnight|months?)`);
 const DAY_RANGE = String.raw`${STARTS_FIGURE}\d{1,2}${ORDINAL}?${TO}\d{1,2}${ORDINAL}? ${MONTH}\b|\b${MONTH} \d{1,2}${ORDINAL}?-\d{1,2}${ORDINAL}?\b${NO_CLOCK}`;
 
 interface DayPattern {
@@ -85,7 +85,7 @@ const DAY_PATTERNS: DayPattern[] = [
   },
   {
     // In "room 6 January 7" the day comes after the month.
-    pattern: String.raw`${STARTS_FIGURE}(\d{1,2})${ORDINAL}?(?:\sof\s|\.?\s|[-/])?${MONTH_NAME}(?!\.? (?:[01]?\d${ORDINAL}?|\d\d${ORDINAL}|\d\d(?=, 20))\b${NO_CLOCK}(?! ?- ?\d))(?: ([23]\d)\b${NO_CLOCK}|${YEAR})`,
+    pattern: String.raw`${STARTS_FIGURE}(\d{1,2})${ORDINAL}?(?:\sof\s|\.?\s|[-/])?${MONTH_NAME}(?!\.? (?:[01]?\d${ORDINAL}?|\d\d${ORDINAL}|\d\d(?=, 20))\b${NO_CLOCK}(?!${TO}\d))(?: ([23]\d)\b${NO_CLOCK}|${YEAR})`,
     read: ([day, month = '', ...years]) =>
       dateOf(years.find(Boolean), monthNumber(month), day),
   },
@@ -143,17 +143,22 @@ const ANY_DAY = new RegExp(
   'g',
 );
 
-/** Everything in the text that names a day, in order. */
-export function findDayMentions(text: string): DayMention[] {
+/** Everything in the text that names a day, in order. Null for too many. */
+export function findDayMentions(text: string): DayMention[] | null {
   const mentions: DayMention[] = [];
-  forEachMatch(ANY_DAY, text, match => {
-    const reader = READERS.find(({ group }) => match[group] !== undefined);
-    if (reader) {
-      const meaning = reader.read(
-        match.slice(reader.group + 1, reader.groupsEnd),
-      );
-      mentions.push(Object.assign(meaning, spanOf(match)));
-    }
-  });
-  return mentions;
+  const isComplete = forEachMatch(
+    ANY_DAY,
+    text,
+    match => {
+      const reader = READERS.find(({ group }) => match[group] !== undefined);
+      if (reader) {
+        const meaning = reader.read(
+          match.slice(reader.group + 1, reader.groupsEnd),
+        );
+        mentions.push(Object.assign(meaning, spanOf(match)));
+      }
+    },
+    MOST_MATCHES,
+  );
+  return isComplete ? mentions : null;
 }

@@ -1,5 +1,6 @@
 import { anyWordOf } from '../text/patterns';
 import type { ClockMention } from './clockMentions';
+import type { Passage } from './passages';
 
 const SAYS_MORNING = new RegExp(
   anyWordOf('(?<!good_)morning breakfast brunch'),
@@ -57,19 +58,35 @@ function hourOf(clock: ClockMention, wording: string): number | null {
 }
 
 /** Minutes after midnight, or null when the clock can be read two ways. */
-export function minuteOfDay(
-  clock: ClockMention,
-  lead: string,
-  wording: string,
-  trail: string,
-): number | null {
-  const hour = hourOf(clock, `${lead} ${wording} ${trail}`);
-  // "Tonight at 1am" is on the next calendar day.
-  if (
-    hour === null ||
-    (hour < 12 && SAYS_NIGHT.test(wording + trail.slice(0, 6)))
-  ) {
+export function minuteOfDay({
+  clock,
+  heading,
+  lead,
+  wording,
+  trail,
+}: Passage): number | null {
+  const hour = clock && hourOf(clock, `${heading} ${lead} ${wording} ${trail}`);
+  if (!clock || hour === null) {
     return null;
   }
-  return hour * 60 + clock.minute;
+  // "Tonight at 1am" is on the next calendar day.
+  const isAfterMidnight =
+    hour < 12 && SAYS_NIGHT.test(wording + trail.slice(0, ' night'.length));
+  return isAfterMidnight ? null : hour * 60 + clock.minute;
+}
+
+/** The minute that every claim gives. A plain "3:30" may repeat "3:30pm". */
+export function agreedMinute(claims: Passage[]): number | null {
+  const minutes = claims.map(minuteOfDay);
+  const agreed = minutes.find(minute => minute !== null) ?? null;
+  if (agreed === null) {
+    return null;
+  }
+  const repeatsIt = ({ clock }: Passage) =>
+    (clock?.half === 'open' || clock?.half === 'bare') &&
+    (clock.hour % 12) * 60 + clock.minute === agreed % (12 * 60);
+  const allAgree = claims.every((claim, index) =>
+    minutes[index] === null ? repeatsIt(claim) : minutes[index] === agreed,
+  );
+  return allAgree ? agreed : null;
 }

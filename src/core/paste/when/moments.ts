@@ -1,3 +1,4 @@
+import { MOST_MATCHES } from '../text/patterns';
 import { blankOut, byStart } from '../text/spans';
 import type { TextSpan } from '../types';
 import { findClockMentions, type ClockMention } from './clockMentions';
@@ -77,9 +78,13 @@ function linksAcrossLines(gap: string, first: Moment, second: Moment): boolean {
 const isStrayWord = ({ days: [day, ...others], clock }: Moment) =>
   !clock && others.length === 0 && day?.kind === 'weekday' && day.isShortName;
 
+/** None unless the text has both a day and a time, and a sane number of them. */
 export function findMoments(text: string): Moment[] {
   const days = findDayMentions(text);
-  const clocks = findClockMentions(blankOut(text, days));
+  const clocks = days?.length ? findClockMentions(blankOut(text, days)) : [];
+  if (!days || clocks.length === 0 || clocks.length > MOST_MATCHES) {
+    return [];
+  }
   const singles = [...days, ...clocks].sort(byStart).map((mention): Moment => {
     const { start, end } = mention;
     return mention.kind === 'clock'

@@ -78,3 +78,9 @@ export function passagesOf(text: string, moments: Moment[]): Passage[] {
     };
   });
 }
+
+export const fullLead = ({ heading, lead }: Passage) =>
+  heading ? `${heading}: ${lead}` : lead;
+
+export const standsAlone = ({ lead, trail }: Passage) =>
+  !/[a-z]/.test(lead + trail);

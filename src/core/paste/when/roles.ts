@@ -1,7 +1,7 @@
 import { forEachMatch } from '../text/patterns';
 import { textBefore } from '../text/spans';
 import * as cue from './cues';
-import type { Passage } from './passages';
+import { fullLead, type Passage } from './passages';
 
 export type Role =
   /** May be the time to be there. */
@@ -10,7 +10,8 @@ export type Role =
   | 'sent'
   | 'replaced'
   | 'rangeEnd'
-  /** Opening hours, cut-offs, receipts and the like. */
+  | 'openingHours'
+  /** Cut-offs, receipts, end times and the like. */
   | 'aside'
   /** Either the booking or what it replaced, and the wording can't tell. */
   | 'unclear';
@@ -76,68 +77,107 @@ function isSentStamp(
   );
 }
 
+const isBare = ({ lead }: Passage) => !/[a-z]/.test(lead);
+
+function isAside(passage: Passage, lead: string): boolean {
+  const { wording, trail, clock, days } = passage;
+  return (
+    cue.CUT_OFF_LEAD.test(lead) ||
+    (cue.ASIDE_LEAD.test(lead) && !cue.NAMES_BOOKING.test(lead)) ||
+    cue.ASIDE_TRAIL.test(trail) ||
+    ((cue.DUE_BY.test(lead) || cue.DUE_BY.test(wording)) &&
+      !cue.BEING_THERE.test(lead)) ||
+    (!clock && days[0]?.kind === 'relative' && cue.PLEASANTRY.test(lead))
+  );
+}
+
+function isOpeningHours(passage: Passage, lead: string, text: string): boolean {
+  const recurs =
+    passage.days[0]?.kind === 'weekday' &&
+    (passage.wording.includes('days') ||
+      cue.WEEKDAY_RANGE.test(textBefore(text, passage.start, 20)));
+  return (
+    recurs || (cue.OPENING_HOURS.test(lead) && !cue.NAMES_BOOKING.test(lead))
+  );
+}
+
+/** The role that a passage with no cue of its own takes from the one before. */
+function carriedRole(
+  passage: Passage,
+  lead: string,
+  previous: CastPassage,
+): Role | null {
+  if (previous.sentence !== passage.sentence) {
+    const isNextRow =
+      previous.sentence + 1 === passage.sentence &&
+      previous.paragraph === passage.paragraph;
+    return isNextRow && previous.role === 'openingHours' && isBare(passage)
+      ? previous.role
+      : null;
+  }
+  const startsAfresh =
+    previous.role === 'sent' ||
+    (previous.role === 'replaced' && lead.endsWith(' to ')) ||
+    lead !== passage.lead ||
+    cue.ATTENDANCE.test(lead);
+  return startsAfresh ? null : previous.role;
+}
+
 function roleOf(
   passage: Passage,
-  earlier: CastPassage | undefined,
+  previous: CastPassage | undefined,
   text: string,
-  isJourney: boolean,
+  hasSetOff: boolean,
 ): Role {
-  const inRange = earlier && roleInRange(earlier, passage);
+  const inRange =
+    previous?.sentence === passage.sentence && roleInRange(previous, passage);
   if (inRange) {
     return inRange;
   }
   if (isSentStamp(passage, text)) {
     return 'sent';
   }
-  const { heading, trail, clock, days } = passage;
-  const lead = afterLastTurn(
-    heading ? `${heading}: ${passage.lead}` : passage.lead,
-  );
-  if (cue.REPLACED_LEAD.test(lead) || cue.REPLACED_TRAIL.test(trail)) {
+  const lead = afterLastTurn(fullLead(passage));
+  if (cue.REPLACED_LEAD.test(lead) || cue.REPLACED_TRAIL.test(passage.trail)) {
     return 'replaced';
   }
-  if (
-    cue.ASIDE_LEAD.test(lead) ||
-    cue.ASIDE_TRAIL.test(trail) ||
-    (days[0]?.kind === 'weekday' &&
-      cue.WEEKDAY_RANGE.test(textBefore(text, passage.start, 20))) ||
-    (isJourney && cue.FAR_END.test(lead)) ||
-    (!clock && days[0]?.kind === 'relative' && cue.PLEASANTRY.test(lead))
-  ) {
+  if (isOpeningHours(passage, lead, text)) {
+    return 'openingHours';
+  }
+  if (isAside(passage, lead) || (hasSetOff && cue.FAR_END.test(lead))) {
     return 'aside';
   }
-  // "Open 9am on weekdays, 10am tomorrow": the second time is more of the same.
-  const carriesOn =
-    earlier &&
-    earlier.role !== 'sent' &&
-    lead === passage.lead &&
-    !cue.ATTENDANCE.test(lead) &&
-    !(earlier.role === 'replaced' && lead.endsWith(' to '));
-  return carriesOn ? earlier.role : 'booking';
+  return (previous && carriedRole(passage, lead, previous)) ?? 'booking';
+}
+
+/** In "2-4pm EST tomorrow" the zone and the day are the start's too. */
+function absorbRangeEnd(start: CastPassage, end: Passage) {
+  if (start.days.length === 0) {
+    start.days = end.days;
+  }
+  if (start.clock && end.clock) {
+    start.clock.zone ??= end.clock.zone;
+  }
+  start.trail = end.trail;
+  if (cue.REPLACED_TRAIL.test(end.trail)) {
+    start.role = 'replaced';
+  } else if (start.role === 'booking' && cue.ASIDE_TRAIL.test(end.trail)) {
+    start.role = 'aside';
+  }
 }
 
 /** Says what each date and time is about, from the wording around it. */
 export function castPassages(text: string, passages: Passage[]): CastPassage[] {
-  const isJourney = cue.JOURNEY.test(text);
   const cast: CastPassage[] = [];
-  let opener: CastPassage | undefined;
+  let hasSetOff = false;
   for (const passage of passages) {
-    const earlier = opener?.sentence === passage.sentence ? opener : undefined;
-    const role = roleOf(passage, earlier, text, isJourney);
-    const member = Object.assign(passage, { role });
-    if (role === 'rangeEnd' && earlier) {
-      // In "2-4pm EST tomorrow" the day and the zone are the start's too.
-      earlier.days = earlier.days.length > 0 ? earlier.days : passage.days;
-      earlier.trail = passage.trail;
-      if (earlier.clock && passage.clock) {
-        earlier.clock.zone ??= passage.clock.zone;
-      }
-      if (cue.ASIDE_TRAIL.test(passage.trail)) {
-        earlier.role = 'aside';
-      }
+    const previous = cast[cast.length - 1];
+    const role = roleOf(passage, previous, text, hasSetOff);
+    if (role === 'rangeEnd' && previous) {
+      absorbRangeEnd(previous, passage);
     } else {
-      cast.push(member);
-      opener = member;
+      cast.push(Object.assign(passage, { role }));
+      hasSetOff ||= cue.NEAR_END.test(fullLead(passage));
     }
   }
   return cast;
