@@ -14,6 +14,7 @@ import {
   hasDigit,
   startsSentence,
   wordAfter,
+  type Word,
 } from './words';
 
 const MOST_WORDS_TO_POSTCODE = 10;
@@ -34,6 +35,7 @@ const UNIT = new RegExp(
 );
 const DAY_NAME = new RegExp(`^(?:${MONTH}|${WEEKDAY})$`);
 const TOWN_LINKS = /^(?:upon|on|of|the)$/;
+const FOLLOWS_TOWN = /^(?:at|on|for|and|today|tomorrow|tonight)$/;
 const IN_TOWN = / in(?= )/y;
 
 const isProse = (word: string) =>
@@ -42,6 +44,19 @@ const isProse = (word: string) =>
 function endOfMatch(sticky: RegExp, text: string, offset: number) {
   const match = matchAt(sticky, text, offset);
   return match && offset + match[0].length;
+}
+
+/** A state with no postcode after it, or a postcode with no state before. */
+function loneRegionEnd(text: string, word: Word): number | null {
+  const end =
+    (word.gap === ' ' ? endOfMatch(BARE_POSTCODE, text, word.start) : null) ??
+    endOfMatch(LONE_REGION, text, word.start);
+  if (end === null || endsPhrase(text, end)) {
+    return end;
+  }
+  // "Salem, OR." ends on a state, and "Salem or at" does not.
+  const next = wordAfter(text, end);
+  return next && isProse(next.text) && !isProse(word.text) ? end : null;
 }
 
 /** Where the postcode or state ends, if only a town leads up to one. */
@@ -64,19 +79,7 @@ export function postalEnd(
     }
     const isUnit = UNIT_TYPES.has(previous) || previous === '#';
     if (count > 0 && !isUnit && !hasDigit(previous)) {
-      // "Portland, OR" is a state, and "Portland or" is not.
-      const mayBeRegion = word.gap === ', ' || !isProse(word.text);
-      const end =
-        (word.gap === ' ' && endOfMatch(BARE_POSTCODE, text, word.start)) ||
-        (mayBeRegion && endOfMatch(LONE_REGION, text, word.start));
-      const next = end ? wordAfter(text, end) : null;
-      if (
-        end &&
-        (endsPhrase(text, end) ||
-          (!isProse(word.text) && isProse(next?.text ?? '')))
-      ) {
-        regionEnd = end;
-      }
+      regionEnd = loneRegionEnd(text, word) ?? regionEnd;
     }
     const linksTown =
       count > 0 && TOWN_LINKS.test(word.text) && word.gap === ' ';
@@ -105,8 +108,7 @@ function townEnd(text: string, offset: number, mayBeNextLine: boolean): number {
       break;
     }
     if (isProse(word.text) || hasDigit(word.text)) {
-      const nextIsDetail = /^(?:at|on|for|today|tomorrow|tonight)$/;
-      return count > 0 && nextIsDetail.test(word.text) ? end : offset;
+      return count > 0 && FOLLOWS_TOWN.test(word.text) ? end : offset;
     }
     const isJoined =
       count > 0

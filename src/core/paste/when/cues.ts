@@ -18,7 +18,7 @@ export const MAIL_HEADER = /(?:^|\n)(?:subject: |(?:from|to|cc): [^\n]*@)/;
 /** The lead gives a time that no longer holds. */
 export const REPLACED_LEAD = either(
   anyWordOf(
-    'previous(?:ly)? original(?:ly)? old(?=:|_(?:time|date|slot|app|book|res)) former(?:ly)? was were instead_of rather_than',
+    'previous(?:ly)? original(?:ly)? old(?=:|_(?:time|date|slot|app|book|res)) former(?:ly)? was were had_you instead_of rather_than',
   ),
   String.raw`\b${CHANGED}\b.{0,40}\bfrom:?\s?$`,
   String.raw`\bnot(?: at| on)? $`,

@@ -30,14 +30,14 @@ function mayBorrowDay(passage: Passage, dayHolders: Passage[]): boolean {
   return (
     isAboutAttending(passage) ||
     INTRODUCES_TIME.test(passage.lead) ||
+    passage.trail.startsWith(' at ') ||
     (sharesSentence && SETS_TIME_APART.test(passage.lead))
   );
 }
 
 /** The times that claim to be the booking. A remark far from it makes no claim. */
 export function claimsAmong(cast: CastPassage[]): Passage[] {
-  const bookings = cast.filter(({ role }) => role === 'booking');
-  const timed = bookings.filter(({ clock }) => clock);
+  const timed = cast.filter(({ role, clock }) => role === 'booking' && clock);
   const datedParagraphs = new Set(
     timed.filter(namesDay).map(({ paragraph }) => paragraph),
   );
@@ -48,7 +48,11 @@ export function claimsAmong(cast: CastPassage[]): Passage[] {
     );
   }
   // Every claim must agree, so the first few are enough to ask.
-  const dayHolders = bookings.filter(namesDay);
+  const dayHolders = cast.filter(
+    passage =>
+      namesDay(passage) &&
+      (passage.role === 'booking' || passage.role === 'replaced'),
+  );
   const isVouchedFor = timed
     .slice(0, MOST_ASKED)
     .some(passage => mayBorrowDay(passage, dayHolders));
