@@ -69,3 +69,16 @@ export function chooseDrive(
     isComplete || (slowest?.driveSec ?? 0) >= (question.knownSec ?? 0);
   return isTrusted ? slowest : null;
 }
+
+/** Maps' answer; failing that the user's minutes; failing those, the drive that the trip had. */
+export function driveToSave(
+  { drive, keptDrive }: { drive: Drive | null; keptDrive: Drive | null },
+  manualDriveMin: number | undefined,
+): Drive | null {
+  if (drive || manualDriveMin === undefined) return drive ?? keptDrive;
+  return {
+    driveSec: manualDriveMin * 60,
+    driveSource: 'manual',
+    trafficComputedAt: null,
+  };
+}

@@ -2,6 +2,7 @@ import type { CreatedVia, Fix, GeoPoint, RunningTrip } from '../../core/model';
 import { SPOT_FIX_AGE } from '../../core/thresholds';
 import { SECOND } from '../../core/time/units';
 import type { RecalculationFailure } from '../../core/tracking';
+import { type Drive, driveToSave } from '../../core/traffic';
 import type { TripPlan } from '../../core/trip';
 import {
   type DraftFaults,
@@ -45,7 +46,7 @@ type Prepared = { kind: 'prepared'; plan: TripPlan } & Pick<
   Quote,
   'origin' | 'fix' | 'failure'
 > & {
-    drive: NonNullable<Quote['drive']>;
+    drive: Drive;
   };
 
 export function saveCommands(hub: Hub) {
@@ -110,15 +111,7 @@ export function saveCommands(hub: Hub) {
     return commit(request, async () => {
       const quote = await quoteDrive(hub, plan);
       if (!quote) return { kind: 'noOrigin' };
-      const manual =
-        manualDriveMin === undefined
-          ? null
-          : ({
-              driveSec: manualDriveMin * 60,
-              driveSource: 'manual',
-              trafficComputedAt: null,
-            } as const);
-      const drive = quote.drive ?? manual ?? quote.keptDrive;
+      const drive = driveToSave(quote, manualDriveMin);
       return drive
         ? { ...quote, kind: 'prepared', plan, drive }
         : { kind: 'noDriveTime', failure: quote.failure };

@@ -1,0 +1,16 @@
+export { ActionButton } from './ActionButton';
+export { BlankSlate } from './BlankSlate';
+export { BottomPanel } from './BottomPanel';
+export { ChoiceRow } from './ChoiceRow';
+export { ConfirmPanel } from './ConfirmPanel';
+export { FieldFrame } from './FieldFrame';
+export { Glyph } from './Glyph';
+export { GlyphButton } from './GlyphButton';
+export { NoticeBox } from './NoticeBox';
+export { PageFrame } from './PageFrame';
+export { Paper } from './Paper';
+export { Tappable } from './Tappable';
+export { TintedTag } from './TintedTag';
+export { TitleBar } from './TitleBar';
+export { TypedField } from './TypedField';
+export { Words } from './Words';

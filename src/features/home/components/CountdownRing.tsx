@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTicking } from '../../../components/ticking';
+import { typeRoles, useTextScale } from '../../../theme';
+
+const SIZE = 208;
+const STROKE = 10;
+const RADIUS = (SIZE - STROKE) / 2;
+const ROUND = 2 * Math.PI * RADIUS;
+const CIRCLE = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: RADIUS,
+  strokeWidth: STROKE,
+  fill: 'none',
+};
+
+interface CountdownRingProps {
+  span: { from: number; to: number };
+  color: string;
+  children: ReactNode;
+}
+
+/** Drains through the span, a point of its length at a time. */
+export function CountdownRing({
+  span: { from, to },
+  color,
+  children,
+}: CountdownRingProps) {
+  const size =
+    SIZE * Math.min(useTextScale(), typeRoles.countdown.ceiling ?? 1);
+  const length = useTicking(now =>
+    now >= to
+      ? 0
+      : Math.ceil(ROUND * Math.min(1, (to - now) / Math.max(1, to - from))),
+  );
+  return (
+    <View style={[styles.ring, { width: size, height: size }]}>
+      <View aria-hidden style={styles.fromTheTop}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
+          <Circle {...CIRCLE} stroke={color} strokeOpacity={0.22} />
+          {length > 0 && (
+            <Circle
+              {...CIRCLE}
+              stroke={color}
+              strokeLinecap="round"
+              strokeDasharray={[length, ROUND]}
+            />
+          )}
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  fromTheTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,64 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useTimeSource } from '../../../components/ticking';
+import type { PermissionStep } from '../../../core/model';
+import { nextPermissionStep } from '../../../core/permissions';
+import { draftFaults } from '../../../core/validation';
+import type { Unavailable } from '../../../runtime/commands';
+import type { SaveRequest, SaveResult } from '../../../runtime/commands/save';
+import { useCommands, useLatestSnapshot } from '../../../store';
+import { useOneAtATime } from './useOneAtATime';
+
+export type SaveOutcome =
+  SaveResult | Unavailable | { kind: 'needsPermission'; step: PermissionStep };
+
+/** Save checks the fields, then asks for what was never asked, then saves. */
+export function useSaving(request: SaveRequest) {
+  const commands = useCommands();
+  const snapshot = useLatestSnapshot();
+  const { now } = useTimeSource();
+  const { isBusy, alone } = useOneAtATime();
+  const asked = useRef<PermissionStep[]>([]);
+  const [last, setLast] = useState<{
+    outcome: SaveOutcome;
+    request: SaveRequest;
+    count: number;
+  }>();
+
+  async function attempt(replacesTripId?: string): Promise<SaveOutcome> {
+    const faults = draftFaults(request, now());
+    if (Object.keys(faults).length > 0) return { kind: 'invalid', faults };
+    const { grants } = snapshot();
+    const step = grants && nextPermissionStep(grants, asked.current);
+    return step
+      ? { kind: 'needsPermission', step }
+      : commands.saveTrip({ ...request, replacesTripId });
+  }
+
+  async function save(replacesTripId?: string) {
+    Keyboard.dismiss();
+    const outcome = await attempt(replacesTripId);
+    setLast(before => ({ outcome, request, count: (before?.count ?? 0) + 1 }));
+  }
+
+  const dismiss = () => setLast(undefined);
+
+  return {
+    isBusy,
+    last,
+    dismiss,
+    save: () => alone(save),
+    replace(tripId: string) {
+      dismiss();
+      return alone(() => save(tripId));
+    },
+    askThenSave: (step: PermissionStep) =>
+      alone(async () => {
+        await commands.requestPermission(step);
+        asked.current.push(step);
+        await save();
+      }),
+  };
+}
+
+export type LastSave = ReturnType<typeof useSaving>['last'];
