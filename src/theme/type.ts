@@ -16,7 +16,7 @@ const specs = {
   countdownNote: { face: SEMIBOLD, size: 14, leading: 20, ceiling: 1.7 },
   wordmark: { face: BOLD, size: 22, leading: 28, ceiling: 1.5 },
   barTitle: { face: BOLD, size: 18, leading: 24, ceiling: 1.75 },
-  banner: { face: BOLD, size: 28, leading: 34, ceiling: 2 },
+  banner: { face: BOLD, size: 28, leading: 34, ceiling: 1.5 },
   title: { face: BOLD, size: 22, leading: 28, ceiling: 2.2 },
   heading: { face: BOLD, size: 18, leading: 24 },
   value: { face: BOLD, size: 16, leading: 22 },

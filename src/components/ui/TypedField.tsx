@@ -48,7 +48,11 @@ export function TypedField({
           placeholderTextColor={hue.softInk}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, { fontFamily, fontSize }]}
+          style={[
+            styles.input,
+            input.multiline && styles.wrapping,
+            { fontFamily, fontSize },
+          ]}
           {...input}
         />
         <Glyph name={glyph} />
@@ -61,4 +65,5 @@ export function TypedField({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: gap.tight },
   input: { flex: 1, minWidth: 0, minHeight: heights.target, color: hue.ink },
+  wrapping: { paddingTop: gap.list, paddingBottom: gap.list },
 });

@@ -1,10 +1,19 @@
 import type { VoiceReply, VoiceRequest } from '../../api/ports';
+import { SECOND } from '../../core/time/units';
 import { deadlineFault } from '../../core/validation';
 import { isLocationAllowed } from '../../core/wants';
 import type { Runtime } from '../../runtime';
 import type { Unavailable } from '../../runtime/commands';
 import type { SaveResult } from '../../runtime/commands/save';
 import * as speech from './speech';
+
+/** The phone gives up on a voice request after 20 seconds, launch and storing included. */
+const TIME_TO_SAVE = 15 * SECOND;
+
+const termsOf = (runtime: Runtime, replacesTripId: string | undefined) => ({
+  replacesTripId,
+  giveUpAt: runtime.now() + TIME_TO_SAVE,
+});
 
 function wordSave(
   runtime: Runtime,
@@ -39,6 +48,7 @@ async function startTrip(
   { place, deadline, replaceTripId }: Extract<VoiceRequest, { kind: 'start' }>,
 ): Promise<VoiceReply> {
   const { commands } = runtime;
+  const terms = termsOf(runtime, replaceTripId);
   const fault = deadlineFault(deadline, runtime.now());
   if (fault) return speech.askDeadlineAgain(fault);
   await commands.catchUp();
@@ -64,7 +74,7 @@ async function startTrip(
     bufferMin: snapshot.settings.defaultBufferMin,
     warningMin: snapshot.settings.defaultWarningMin,
     createdVia: 'voice',
-    replacesTripId: replaceTripId,
+    ...terms,
   });
   return wordSave(runtime, result);
 }
@@ -78,7 +88,10 @@ export async function answerVoice(
   if (request.kind === 'returnHere') {
     return wordSave(
       runtime,
-      await commands.returnHere(request.deadline, request.replaceTripId),
+      await commands.returnHere(
+        request.deadline,
+        termsOf(runtime, request.replaceTripId),
+      ),
     );
   }
 

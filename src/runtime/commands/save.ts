@@ -19,12 +19,20 @@ import { type Quote, quoteDrive } from './quote';
 /** The name is a nicety, and someone is waiting for Siri. */
 const DESCRIBE_LIMIT = 3 * SECOND;
 
-export interface SaveRequest extends TripDraft {
-  createdVia: CreatedVia;
-  pickedOrigin?: GeoPoint;
-  editsTripId?: string;
+interface SaveTerms {
   /** The running trip that the user has agreed to replace. */
   replacesTripId?: string;
+  /** After this nobody is waiting for the result, so no trip may start. */
+  giveUpAt?: number;
+}
+
+interface Target extends SaveTerms {
+  createdVia: CreatedVia;
+  editsTripId?: string;
+}
+
+export interface SaveRequest extends TripDraft, Target {
+  pickedOrigin?: GeoPoint;
 }
 
 export type SaveResult =
@@ -38,10 +46,6 @@ export type SaveResult =
   /** A later save began while this one waited for the phone. */
   | { kind: 'overtaken' };
 
-type Target = Pick<
-  SaveRequest,
-  'createdVia' | 'editsTripId' | 'replacesTripId'
->;
 type Prepared = { kind: 'prepared'; plan: TripPlan } & Pick<
   Quote,
   'origin' | 'fix' | 'failure'
@@ -65,6 +69,16 @@ export function saveCommands(hub: Hub) {
       : null;
   }
 
+  function inTime(
+    preparing: Promise<Prepared | SaveResult>,
+    { giveUpAt }: SaveTerms,
+  ) {
+    if (giveUpAt === undefined) return preparing;
+    return withinTime(hub.phone.clock, giveUpAt - hub.now(), preparing).catch(
+      (): SaveResult => ({ kind: 'noDriveTime', failure: 'timeout' }),
+    );
+  }
+
   async function commit(
     target: Target,
     prepare: () => Promise<Prepared | SaveResult>,
@@ -76,7 +90,7 @@ export function saveCommands(hub: Hub) {
     const departedBefore = hub.trip?.departedAt;
     hub.dispatch({ type: 'attemptAbandoned' });
 
-    const prepared = await prepare();
+    const prepared = await inTime(prepare(), target);
     if (save !== saves) return { kind: 'overtaken' };
     if (prepared.kind !== 'prepared') return prepared;
     const lateObstacle = obstacleTo(target);
@@ -135,11 +149,11 @@ export function saveCommands(hub: Hub) {
 
   async function returnHere(
     deadline: number,
-    replacesTripId?: string,
+    terms: SaveTerms = {},
   ): Promise<SaveResult> {
     const fault = deadlineFault(deadline, hub.now());
     if (fault) return { kind: 'invalid', faults: { deadline: fault } };
-    return commit({ createdVia: 'returnHere', replacesTripId }, async () => {
+    return commit({ ...terms, createdVia: 'returnHere' }, async () => {
       const { grants, settings } = hub.state;
       // An approximate position is kilometres off, and would be the destination for good.
       const mayLocate = isLocationAllowed(grants) && grants?.isLocationPrecise;

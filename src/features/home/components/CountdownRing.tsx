@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTicking } from '../../../components/ticking';
 import { typeRoles, useTextScale } from '../../../theme';
 
-const SIZE = 208;
+const SIZE = 214;
 const STROKE = 10;
 const RADIUS = (SIZE - STROKE) / 2;
 const ROUND = 2 * Math.PI * RADIUS;

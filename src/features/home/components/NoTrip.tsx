@@ -60,7 +60,7 @@ export function NoTrip({
           <BlankSlate
             glyph="clock"
             title="When must I leave?"
-            line="Say where and by when. We watch the traffic."
+            line="Say where and by when, and hear when to go."
           >
             <ActionButton label="New trip" glyph="plus" onPress={onNewTrip} />
           </BlankSlate>

@@ -22,7 +22,11 @@ export function PhaseVerdict({ trip, regional, color }: PhaseVerdictProps) {
     const spare = minutesToSpare(trip, trip.etaAt);
     const due = `Due ${moment(trip.deadline)}`;
     headline = lateMin ? `${lateMin} min late` : 'On time';
-    detail = spare > 0 ? `${due} · ${minutesText(spare)} to spare` : due;
+    detail = due;
+    if (spare > 0) detail += ` · ${minutesText(spare)} to spare`;
+    // Or an ETA ahead of the deadline would seem to contradict "late".
+    else if (trip.bufferMin > 0)
+      detail += ` · with your ${trip.bufferMin} min buffer`;
   } else if (lateMin) {
     headline = `You are ${lateMin} min late`;
     detail = `Leave time was ${moment(trip.leaveAt)}`;

@@ -36,7 +36,7 @@ export function StaleNote({ trip, failure, regional }: TrafficProps) {
     <TintedTag
       tint="caution"
       glyph="caution"
-      text={cause ? `${cause}. ${effect}` : effect}
+      text={cause ? `${cause}\n${effect}` : effect}
     />
   );
 }

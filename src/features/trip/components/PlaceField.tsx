@@ -26,19 +26,24 @@ export interface PlaceEntry {
   onRetry(): void;
 }
 
-function PlaceButton({
-  label,
-  place,
-  onPress,
-}: {
+interface PlaceButtonProps {
   label: string;
   place: FoundPlace;
+  isResult?: boolean;
   onPress(): void;
-}) {
+}
+
+function PlaceButton({ label, place, isResult, onPress }: PlaceButtonProps) {
   return (
-    <Tappable label={label} onPress={onPress} style={styles.place}>
+    <Tappable
+      label={label}
+      onPress={onPress}
+      style={[styles.place, isResult && styles.result]}
+    >
       <View style={styles.names}>
-        <Words as="value">{place.name}</Words>
+        <Words as="value" color={isResult ? hue.action : hue.ink}>
+          {place.name}
+        </Words>
         {!!place.address && <Words color={hue.softInk}>{place.address}</Words>}
       </View>
       <Glyph name="pin" />
@@ -77,6 +82,7 @@ function SearchOutcome({ search, onChoose, onRetry }: PlaceEntry) {
   return search.places.slice(0, MOST_SHOWN).map((place, index) => (
     <PlaceButton
       key={index}
+      isResult
       label={`${place.name}, ${place.address}`}
       place={place}
       onPress={() => {
@@ -137,6 +143,7 @@ const styles = StyleSheet.create({
     gap: gap.tight,
     paddingVertical: gap.tight,
   },
+  result: { borderTopWidth: 1, borderTopColor: hue.line },
   names: { flex: 1 },
   status: { paddingVertical: gap.tight },
 });

@@ -1,0 +1,63 @@
+import { AIRPORT, HOME, PLACES } from '../src/api/standin/places';
+import type { Ending, Regional } from '../src/core/model';
+import { MINUTE } from '../src/core/time/units';
+import type { Drive } from '../src/core/traffic';
+import { endedTrip, plannedTrip } from '../src/core/trip';
+
+export { AIRPORT, HOME, PLACES };
+
+export const NOW = Date.parse('2027-01-06T16:40:00-05:00');
+export const REGIONAL: Regional = {
+  timeZone: 'America/New_York',
+  locale: 'en-US',
+  uses24HourClock: true,
+};
+export const TWELVE_HOUR: Regional = { ...REGIONAL, uses24HourClock: false };
+export const LONG_NAMED = PLACES.reduce((a, b) =>
+  b.name.length > a.name.length ? b : a,
+);
+export const LIVE_DRIVE: Drive = {
+  driveSec: 28 * 60,
+  driveSource: 'live',
+  trafficComputedAt: NOW,
+};
+
+export const ignore = () => {};
+export const inMinutes = (minutes: number) => NOW + minutes * MINUTE;
+export const minutesEntry = (text: string, isFaulty = false) => ({
+  text,
+  isFaulty,
+  onChange: ignore,
+});
+
+/** With the usual drive, leaving is 38 minutes before it is due. */
+export function tripDueIn(
+  minutes: number,
+  destination = AIRPORT,
+  drive = LIVE_DRIVE,
+) {
+  const plan = {
+    destination,
+    deadline: inMinutes(minutes),
+    bufferMin: 10,
+    warningMin: 15,
+  };
+  const trip = plannedTrip(
+    { id: `trip ${minutes}`, createdVia: 'form', plan, origin: HOME, drive },
+    null,
+    NOW,
+  );
+  return { ...trip, savedAt: inMinutes(-20) };
+}
+
+export const pastTrip = (
+  minutesAgo: number,
+  ending: Ending,
+  minutesEarly = 0,
+  destination = AIRPORT,
+) =>
+  endedTrip(
+    tripDueIn(-minutesAgo, destination),
+    ending,
+    inMinutes(-minutesAgo - minutesEarly),
+  );

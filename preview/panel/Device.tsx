@@ -1,0 +1,109 @@
+import type { AppMode } from '../../src/api/standin';
+import type { Grants, PermissionStep } from '../../src/core/model';
+import { Buttons, Group, type SectionProps, Select, Toggle } from './controls';
+
+const PROMPTS: [PermissionStep, string][] = [
+  ['whileInUse', 'location'],
+  ['always', 'always'],
+  ['notifications', 'notifications'],
+];
+
+export function PermissionSection({ simulation }: SectionProps) {
+  const { permissions } = simulation.phone;
+  const { grants, allows } = permissions;
+  const set = (changes: Partial<Grants>) =>
+    simulation.act(() => permissions.set(changes));
+  return (
+    <Group title="Permissions">
+      <Select
+        label="Location"
+        value={grants.location}
+        options={[
+          ['notAsked', 'Not asked'],
+          ['denied', 'Denied'],
+          ['whileInUse', 'While using'],
+          ['always', 'Always'],
+        ]}
+        onChange={location => set({ location })}
+      />
+      <Toggle
+        label="Precise"
+        isOn={grants.isLocationPrecise}
+        onChange={isLocationPrecise => set({ isLocationPrecise })}
+      />
+      <Select
+        label="Notifications"
+        value={grants.notifications}
+        options={[
+          ['notAsked', 'Not asked'],
+          ['denied', 'Denied'],
+          ['granted', 'Allowed'],
+        ]}
+        onChange={notifications => set({ notifications })}
+      />
+      <Toggle
+        label="Time-sensitive"
+        isOn={grants.isTimeSensitiveOn}
+        onChange={isTimeSensitiveOn => set({ isTimeSensitiveOn })}
+      />
+      <p>When asked, allow:</p>
+      {PROMPTS.map(([step, label]) => (
+        <Toggle
+          key={step}
+          label={label}
+          isOn={allows[step]}
+          onChange={isOn => simulation.act(() => (allows[step] = isOn))}
+        />
+      ))}
+    </Group>
+  );
+}
+
+export function AppSection({ simulation }: SectionProps) {
+  const { phone } = simulation;
+  const switchTo = (mode: AppMode) => () =>
+    simulation.act(() => phone.setMode(mode));
+  return (
+    <Group title={`App: ${phone.mode}`}>
+      <Buttons
+        actions={
+          phone.mode === 'open'
+            ? {
+                'Lock the phone': switchTo('background'),
+                'Kill the app': switchTo('killed'),
+              }
+            : {
+                'Open the app': switchTo('open'),
+                'Kill the app': switchTo('killed'),
+              }
+        }
+      />
+      <Toggle
+        label="Storage is full"
+        isOn={phone.storage.isFull}
+        onChange={isFull =>
+          simulation.act(() => (phone.storage.isFull = isFull))
+        }
+      />
+    </Group>
+  );
+}
+
+export function ClipboardSection({ simulation }: SectionProps) {
+  const { phone } = simulation;
+  const copy = (text: string) =>
+    simulation.act(
+      () =>
+        (phone.clipboard = text ? { kind: 'text', text } : { kind: 'empty' }),
+    );
+  return (
+    <Group title="Clipboard">
+      <textarea
+        aria-label="Clipboard"
+        rows={3}
+        value={phone.clipboard.kind === 'text' ? phone.clipboard.text : ''}
+        onChange={event => copy(event.target.value)}
+      />
+    </Group>
+  );
+}

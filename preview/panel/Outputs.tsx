@@ -1,0 +1,53 @@
+import { PLACES } from '../../src/api/standin/places';
+import { momentText } from '../../src/core/time/wording';
+import { Group, type SectionProps } from './controls';
+
+function Lines({ title, lines }: { title: string; lines: string[] }) {
+  return (
+    <Group title={title}>
+      <ul aria-label={title}>
+        {lines.map((line, index) => (
+          <li key={index}>{line}</li>
+        ))}
+      </ul>
+      {lines.length === 0 && <p>None</p>}
+    </Group>
+  );
+}
+
+export function OutputSections({ simulation: { phone } }: SectionProps) {
+  const moment = (instant: number) =>
+    momentText(instant, phone.clock.now(), phone.regional);
+  const alertLines = (alerts: typeof phone.alerts.delivered) =>
+    alerts.map(({ at, title, body }) => `${moment(at)} ${title}: ${body}`);
+  const activity = phone.liveActivity.running?.state;
+  const activityLines = activity && [
+    `${activity.phase}: ${activity.destinationName}`,
+    activity.etaAt === null
+      ? `Counts down to ${moment(activity.targetAt)}, leave at ${moment(activity.leaveAt)}`
+      : `ETA ${moment(activity.etaAt)}, ${activity.lateMin} min late`,
+  ];
+  const { watcher } = phone.positioning;
+
+  return (
+    <>
+      <Lines
+        title="Delivered alerts"
+        lines={alertLines(phone.alerts.delivered)}
+      />
+      <Lines
+        title="Pending alerts"
+        lines={alertLines([...phone.alerts.pending.values()])}
+      />
+      <Lines title="Live Activity" lines={activityLines ?? []} />
+      <Lines
+        title="Location watch"
+        lines={watcher ? [`On, ${watcher.accuracy}`] : []}
+      />
+      <Lines title="Links opened" lines={phone.links.opened} />
+      <Group title="Places to search for">
+        <p>{PLACES.map(place => place.name).join(' · ')}</p>
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import type { Simulation } from '../simulation';
+
+export interface SectionProps {
+  simulation: Simulation;
+}
+
+export const Group = ({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) => (
+  <fieldset>
+    <legend>{title}</legend>
+    {children}
+  </fieldset>
+);
+
+export const Buttons = ({
+  actions,
+}: {
+  actions: Record<string, () => unknown>;
+}) =>
+  Object.entries(actions).map(([label, action]) => (
+    <button key={label} onClick={action}>
+      {label}
+    </button>
+  ));
+
+interface SelectProps<Value> {
+  label: string;
+  value: Value;
+  options: [Value, string][];
+  onChange(value: Value): void;
+}
+
+export function Select<Value extends string | number>({
+  label,
+  value,
+  options,
+  onChange,
+}: SelectProps<Value>) {
+  return (
+    <label>
+      {label}{' '}
+      <select
+        aria-label={label}
+        value={value}
+        onChange={event =>
+          onChange(options[event.target.selectedIndex]?.[0] ?? value)
+        }
+      >
+        {options.map(([option, text]) => (
+          <option key={option} value={option}>
+            {text}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
+export const Toggle = ({
+  label,
+  isOn,
+  onChange,
+}: {
+  label: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}) => (
+  <label>
+    <input
+      type="checkbox"
+      checked={isOn}
+      onChange={event => onChange(event.target.checked)}
+    />{' '}
+    {label}
+  </label>
+);

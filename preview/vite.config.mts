@@ -1,0 +1,9 @@
+import { defineConfig } from 'vite';
+import { reactNativeWeb } from './webPlugins.mts';
+
+export default defineConfig({
+  ...reactNativeWeb(),
+  root: import.meta.dirname,
+  cacheDir: '../node_modules/.vite',
+  server: { host: '127.0.0.1' },
+});

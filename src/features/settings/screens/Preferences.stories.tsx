@@ -1,0 +1,45 @@
+import type { Meta, StoryObj } from '@storybook/react-vite';
+import { ignore, minutesEntry } from '../../../../.storybook/samples';
+import { PreferencesView } from './Preferences.view';
+
+const erasing = { isAsking: false, onAsk: ignore, onErase: ignore };
+
+const meta = {
+  title: 'Settings',
+  component: PreferencesView,
+  args: {
+    warning: minutesEntry('15'),
+    buffer: minutesEntry('0'),
+    maps: { apps: ['apple', 'waze'], chosen: null, onChoose: ignore },
+    grants: {
+      location: 'always',
+      isLocationPrecise: true,
+      notifications: 'granted',
+      isTimeSensitiveOn: true,
+    },
+    erasing,
+    isWriteFailing: false,
+    onOpenSystemSettings: ignore,
+    onBack: ignore,
+  },
+} satisfies Meta<typeof PreferencesView>;
+
+export default meta;
+type Scene = StoryObj<typeof meta>;
+
+export const AllIsWell: Scene = {};
+export const WithProblems: Scene = {
+  args: {
+    buffer: minutesEntry('150', true),
+    grants: {
+      location: 'whileInUse',
+      isLocationPrecise: false,
+      notifications: 'denied',
+      isTimeSensitiveOn: false,
+    },
+    isWriteFailing: true,
+  },
+};
+export const AskingToErase: Scene = {
+  args: { erasing: { ...erasing, isAsking: true } },
+};

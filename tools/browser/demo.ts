@@ -1,0 +1,105 @@
+import type { Page } from 'playwright-core';
+import { launchChromium } from './chromium';
+
+const WAIT_MS = 60_000;
+
+/** Clicks through the demo as a person would. */
+export class DemoPage {
+  /** Console errors, uncaught errors and requests that tried to leave loopback. */
+  readonly complaints: string[] = [];
+
+  constructor(readonly page: Page) {}
+
+  /** Screens further down the stack stay in the page, hidden. */
+  text = (text: string | RegExp) =>
+    this.page
+      .locator('#phone, body > div')
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .first();
+
+  see = (text: string | RegExp) => this.text(text).waitFor();
+
+  seePhase = (name: string) =>
+    this.page.getByRole('heading', { name, exact: true }).waitFor();
+
+  button = (name: string | RegExp) =>
+    this.page.getByRole('button', { name, exact: true });
+
+  press = (name: string | RegExp) => this.button(name).click();
+
+  type = (label: string, text: string) =>
+    this.page.getByLabel(label, { exact: true }).fill(text);
+
+  choose = (label: string, option: string) =>
+    this.page
+      .getByRole('combobox', { name: label, exact: true })
+      .selectOption({ label: option });
+
+  listed = (title: string) =>
+    this.page.getByRole('list', { name: title }).getByRole('listitem');
+
+  async fillForm(search: string, deadline: string, bufferMin: number) {
+    await this.press('New trip');
+    await this.type('Destination', search);
+    await this.press(new RegExp(`^[^,]*${search}[^,]*, \\d`, 'i'));
+    await this.press(/^Arrive by/);
+    await this.type('Date and time', deadline);
+    await this.press(/^Arrive by/);
+    await this.type('Parking buffer (min)', String(bufferMin));
+  }
+
+  async saveFirstTrip() {
+    await this.press('Save');
+    for (const title of [
+      'Where are you starting?',
+      'Keep up while locked',
+      'Hear when to go',
+    ]) {
+      await this.see(title);
+      await this.press('Continue');
+    }
+  }
+}
+
+/** Serves the demo on a free loopback port, and opens it at 16:00 on a January day in London. */
+export async function startDemo() {
+  const { createServer } = await import('vite');
+  const server = await createServer({
+    configFile: 'preview/vite.config.mts',
+    server: { port: 0 },
+    logLevel: 'error',
+  });
+  await server.listen();
+  const address = server.resolvedUrls?.local[0] ?? '';
+  const browser = await launchChromium();
+
+  async function open(deviceScaleFactor = 1) {
+    const viewport = { width: 1280, height: 848 };
+    const page = await browser.newPage({
+      viewport,
+      deviceScaleFactor,
+      locale: 'en-GB',
+      timezoneId: 'Europe/London',
+    });
+    const demo = new DemoPage(page);
+    page.setDefaultTimeout(WAIT_MS);
+    page.on(
+      'console',
+      message =>
+        message.type() === 'error' && demo.complaints.push(message.text()),
+    );
+    page.on('pageerror', error => demo.complaints.push(String(error)));
+    await page.route(
+      url => url.hostname !== '127.0.0.1',
+      route => {
+        demo.complaints.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await page.goto(`${address}?now=2027-01-06T16:00`);
+    return demo;
+  }
+
+  return { open, stop: () => browser.close().then(() => server.close()) };
+}
