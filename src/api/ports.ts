@@ -53,6 +53,7 @@ export interface AlertScheduler {
   cancel(systemRequestId: string): Promise<void>;
   /** Clears the trip's pending and delivered alerts. */
   cancelAll(tripId: string): Promise<void>;
+  isPending(systemRequestId: string): Promise<boolean>;
   /** The trips that have a pending or delivered alert. */
   listTripIds(): Promise<string[]>;
 }

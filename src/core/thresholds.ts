@@ -24,6 +24,8 @@ export const FINAL_STRETCH = 20 * MINUTE;
 /** Maps throttles, and a motorway covers 300 m in 10 seconds. */
 export const SHORTEST_GAP = 30 * SECOND;
 export const MAPS_TIMEOUT = 10 * SECOND;
+/** No road is this long; an answer beyond it is garbage. */
+export const LONGEST_DRIVE = 30 * DAY;
 /** One missed recalculation, with a minute's grace. */
 export const OVERDUE_AFTER = USUAL_CADENCE + MINUTE;
 /** Further out, the traffic now says nothing about the traffic then. */

@@ -1,6 +1,7 @@
 import { type Goal, leaveAtFor, parkBy } from './leaveTime';
 import type { DriveSource, MapsFailure } from './model';
-import { LIVE_TRAFFIC_HORIZON } from './thresholds';
+import { LIVE_TRAFFIC_HORIZON, LONGEST_DRIVE } from './thresholds';
+import { SECOND } from './time/units';
 
 export type TrafficKind = 'live' | 'expected';
 
@@ -26,7 +27,7 @@ export interface TrafficQuestion extends Goal {
 }
 
 export const isPossibleDrive = (driveSec: number) =>
-  driveSec >= 0 && Number.isSafeInteger(Math.ceil(driveSec));
+  driveSec >= 0 && driveSec * SECOND <= LONGEST_DRIVE;
 
 export const isLeavingFarOff = (leaveAt: number, now: number) =>
   leaveAt - now > LIVE_TRAFFIC_HORIZON;

@@ -31,7 +31,11 @@ export const alerts: AlertScheduler = {
   },
 
   async listTripIds() {
-    const identifiers = await NativePhone.listAlertIdentifiers();
-    return [...new Set(identifiers.map(tripIdIn))];
+    const pending = await NativePhone.listPendingAlerts();
+    const delivered = await NativePhone.listDeliveredAlerts();
+    return [...new Set([...pending, ...delivered].map(tripIdIn))];
   },
+
+  isPending: async identifier =>
+    (await NativePhone.listPendingAlerts()).includes(identifier),
 };

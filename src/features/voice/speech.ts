@@ -87,7 +87,11 @@ export function sayLeaveTime(
   const lateMin = minutesLate(trip, now);
   const lateness = lateMin ? ` You are ${spokenMinutes(lateMin)} late.` : '';
   const when = trip.state === 'leave' ? 'now' : `at ${moment(trip.leaveAt)}`;
-  return say(`Leave ${when} ${goal}${lateness}${caveat(snapshot)}`);
+  const fromHere =
+    trip.driveSource === 'here'
+      ? ' That moves earlier as you go further away.'
+      : '';
+  return say(`Leave ${when} ${goal}${lateness}${fromHere}${caveat(snapshot)}`);
 }
 
 export function sayOnTheWay(

@@ -35,12 +35,15 @@ test('cancelAll clears both kinds, pending and delivered', async () => {
 });
 
 test('each trip with an alert is listed once', async () => {
-  native.listAlertIdentifiers.mockResolvedValue([
-    'a/ready',
-    'b/leave',
-    'a/leave',
-  ]);
+  native.listPendingAlerts.mockResolvedValue(['a/leave']);
+  native.listDeliveredAlerts.mockResolvedValue(['b/leave', 'a/ready']);
   expect(await alerts.listTripIds()).toEqual(['a', 'b']);
+});
+
+test('an alert is pending only until it rings', async () => {
+  native.listPendingAlerts.mockResolvedValue(['a/leave']);
+  expect(await alerts.isPending('a/leave')).toBe(true);
+  expect(await alerts.isPending('a/ready')).toBe(false);
 });
 
 test.each([
@@ -48,7 +51,9 @@ test.each([
   ['removePendingAlerts', () => alerts.cancel('a/leave')],
   ['removePendingAlerts', () => alerts.cancelAll('a')],
   ['removeDeliveredAlerts', () => alerts.cancelAll('a')],
-  ['listAlertIdentifiers', () => alerts.listTripIds()],
+  ['listPendingAlerts', () => alerts.listTripIds()],
+  ['listDeliveredAlerts', () => alerts.listTripIds()],
+  ['listPendingAlerts', () => alerts.isPending('a/leave')],
 ] as const)('a failure of %s reaches the caller', async (method, call) => {
   const failure = nativeError('failed');
   native[method].mockRejectedValue(failure);

@@ -50,8 +50,8 @@ export interface Spec extends TurboModule {
   ): Promise<void>;
   removePendingAlerts(identifiers: string[]): Promise<void>;
   removeDeliveredAlerts(identifiers: string[]): Promise<void>;
-  /** Pending and delivered. */
-  listAlertIdentifiers(): Promise<string[]>;
+  listPendingAlerts(): Promise<string[]>;
+  listDeliveredAlerts(): Promise<string[]>;
 
   runningActivityTripId(): Promise<string | null | undefined>;
   startActivity(tripId: string, stateJson: string): Promise<boolean>;

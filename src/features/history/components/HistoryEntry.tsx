@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ActionButton, Glyph, Paper, Tappable } from '../../../components/ui';
@@ -20,6 +21,8 @@ export function HistoryEntry({
   onRepeat,
   onDelete,
 }: HistoryEntryProps) {
+  // The release that ends a swipe must not count as a tap.
+  const isSwiped = useRef(false);
   const deleteButton = () => (
     <ActionButton
       label="Delete"
@@ -32,6 +35,8 @@ export function HistoryEntry({
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={deleteButton}
     >
       <Tappable
@@ -40,7 +45,7 @@ export function HistoryEntry({
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' && onDelete()
         }
-        onPress={onRepeat}
+        onPress={() => isSwiped.current || onRepeat()}
       >
         <Paper style={styles.entry}>
           <EndedTripSummary trip={trip} deadlineText={deadlineText} />
