@@ -2,6 +2,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./__tests__/support/setup.js'],
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
   testTimeout: 60000,
   transformIgnorePatterns: [

@@ -23,10 +23,16 @@ export type DraftFaults = Partial<
   >
 >;
 
+/** The number pad types the phone's own digits. In each of these scripts the last hex digit is the value. */
+const withLatinDigits = (text: string) =>
+  text.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, digit =>
+    String(digit.charCodeAt(0) % 16),
+  );
+
 /** NaN for anything but a whole number, with or without its unit. */
 export function parseMinutes(text: string): number {
   const digits = /^(\d{1,9})(?:[.,]0)?\s*(?:m|mins?|minutes?)?\.?$/i.exec(
-    text.trim(),
+    withLatinDigits(text.trim()),
   );
   return digits ? Number(digits[1]) : NaN;
 }

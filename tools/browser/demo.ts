@@ -62,15 +62,25 @@ export class DemoPage {
   }
 }
 
-/** Serves the demo on a free loopback port, and opens it at 16:00 on a January day in London. */
-export async function startDemo() {
-  const { createServer } = await import('vite');
-  const server = await createServer({
+async function serve(mode: 'development' | 'production') {
+  const vite = await import('vite');
+  const config = {
     configFile: 'preview/vite.config.mts',
-    server: { port: 0 },
     logLevel: 'error',
-  });
-  await server.listen();
+  } as const;
+  if (mode === 'development')
+    return (
+      await vite.createServer({ ...config, server: { port: 0 } })
+    ).listen();
+  await vite.build(config);
+  return vite.preview({ ...config, preview: { port: 0 } });
+}
+
+/** Serves the demo on a free loopback port, and opens it at 16:00 on a January day in London. */
+export async function startDemo(
+  mode: 'development' | 'production' = 'development',
+) {
+  const server = await serve(mode);
   const address = server.resolvedUrls?.local[0] ?? '';
   const browser = await launchChromium();
 

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: '68%',
+    flexBasis: '60%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: gap.list,

@@ -10,7 +10,7 @@ export type Remedy =
   | 'acceptDamage';
 
 export const REMEDY_LABELS: Record<Remedy, string> = {
-  openSettings: 'Settings',
+  openSettings: 'Open Settings',
   askNotifications: 'Allow',
   askLocation: 'Allow',
   retry: 'Try again',
