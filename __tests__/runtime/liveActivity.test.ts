@@ -35,6 +35,11 @@ describe('on a trip that is days away', () => {
     expect(app.look.activity).toBe('relax');
   });
 
+  test('it starts again if the app is open when they run out', async () => {
+    const app = await opened(farOff, { at: 486 });
+    expect([app.look.activity, starts(app)]).toEqual(['relax', 2]);
+  });
+
   test('a dismissal holds, across relaunches and past 8 hours, and the trip goes on', async () => {
     const app = await opened(farOff, { at: 1, app: 'background' });
     await app.phone.liveActivity.end();

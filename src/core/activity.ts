@@ -28,8 +28,12 @@ export function activityStateOf(trip: RunningTrip): ActivityState {
   };
 }
 
+export const hasActivityRunOut = (
+  { activityStartedAt }: RunningTrip,
+  now: number,
+) => activityStartedAt !== null && now - activityStartedAt >= ACTIVITY_LIFETIME;
+
 /** For a trip whose activity is not on the phone: did the user take it away? */
 export const wasActivityDismissed = (trip: RunningTrip, now: number) =>
   trip.isActivityDismissed ||
-  (trip.activityStartedAt !== null &&
-    now - trip.activityStartedAt < ACTIVITY_LIFETIME);
+  (trip.activityStartedAt !== null && !hasActivityRunOut(trip, now));

@@ -1,4 +1,8 @@
-import { activityStateOf, wasActivityDismissed } from '../../core/activity';
+import {
+  activityStateOf,
+  hasActivityRunOut,
+  wasActivityDismissed,
+} from '../../core/activity';
 import type { RunningTrip } from '../../core/model';
 import type { Hub } from '../hub';
 import { createLane, type Guard, type Lane } from '../lane';
@@ -50,13 +54,18 @@ export function keepLiveActivity(hub: Hub): Lane {
     shown = { tripId: trip.id };
   }
 
+  const mayRenew = (trip: RunningTrip) =>
+    hub.state.isForeground &&
+    shown?.content !== undefined &&
+    hasActivityRunOut(trip, hub.now());
+
   async function reconcile(guard: Guard) {
     const { trip } = hub;
     const isKnown = shown !== null && shown.tripId === trip?.id;
     if (!trip) {
       if (!isKnown) await guard(liveActivity.end());
       shown = { tripId: undefined };
-    } else if (!isKnown) {
+    } else if (!isKnown || mayRenew(trip)) {
       await adoptOrStart(trip, guard);
     } else if (shown?.content) {
       await update(trip, guard);
