@@ -3,12 +3,14 @@ import { EVERYDAY_SAMPLES } from './everydaySamples';
 import { FIGURE_SAMPLES } from './figureSamples';
 import { MIXED_SAMPLES } from './mixedSamples';
 import { contextOf, instantOf } from './sample';
+import { ERRAND_SAMPLES } from './errandSamples';
 import { TRICKY_SAMPLES } from './trickySamples';
 import { WORDING_SAMPLES } from './wordingSamples';
 
 const SAMPLES = [
   ...EVERYDAY_SAMPLES,
   ...TRICKY_SAMPLES,
+  ...ERRAND_SAMPLES,
   ...MIXED_SAMPLES,
   ...WORDING_SAMPLES,
   ...FIGURE_SAMPLES,

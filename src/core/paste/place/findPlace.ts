@@ -4,7 +4,7 @@ import type { TextSpan } from '../types';
 import { findStreets } from './streets';
 import { findLabelledVenue, findMentionedVenue } from './venue';
 
-export interface Place {
+export interface PlaceSpans {
   address: TextSpan | null;
   /** A place name, only when there is no address. */
   venue: TextSpan | null;
@@ -81,7 +81,7 @@ function rankOf(text: string, street: TextSpan, previousEnd: number): number {
 }
 
 /** Picks the destination: the first of the best-ranked addresses, or a venue. */
-export function findPlace(text: string): Place {
+export function findPlace(text: string): PlaceSpans {
   const streets = findStreets(text);
   let best: TextSpan | null = null;
   let bestRank = RANK.never;

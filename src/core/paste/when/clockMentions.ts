@@ -39,6 +39,9 @@ const CONFIRMS_DOTTED = new RegExp(
 const INTRODUCES_TIME = new RegExp(
   String.raw`(?:\b(?:at|by|around|from|between|time:?)|@|${BLANK},?)\s?$`,
 );
+/** "Tickets from 15.00", and any other plural but the ones that open. */
+const INTRODUCES_PRICE =
+  /\b(?:(?:tickets?|deals?|prices?|priced|fares?|rates?|offers?|only|just)(?: start(?:s|ing)?| are| is)? (?:from|at)|(?!doors|gates|starts|runs|yours)[a-z]{3,}s from) $/;
 const OPENS_RANGE = new RegExp(
   String.raw`(?:^|\n|(?:\b(?:at|from|between|time:)|@|${BLANK},?) )$`,
 );
@@ -115,13 +118,12 @@ function halfOf(text: string, match: RegExpExecArray): Half | null {
       : null;
   }
   // 10.30 is as likely a price, unless something says that a time is coming.
-  if (
-    separator === '.' &&
-    !suffix &&
-    !INTRODUCES_TIME.test(lead) &&
-    !matchAt(CONFIRMS_DOTTED, text, end)
-  ) {
-    return null;
+  if (separator === '.' && !suffix) {
+    const isTime =
+      INTRODUCES_TIME.test(lead) || matchAt(CONFIRMS_DOTTED, text, end);
+    if (!isTime || INTRODUCES_PRICE.test(textBefore(text, match.index, 24))) {
+      return null;
+    }
   }
   const is24Hour =
     hour > 12 ||

@@ -1,0 +1,30 @@
+import type { Sample } from './sample';
+
+// prettier-ignore
+export const ERRAND_SAMPLES: Sample[] = [
+  ['gb', 'Tickets from 15.00 today at the box office, 3 Theatre Street, Norwich', '3 Theatre Street, Norwich', null],
+  ['gb', 'Your keys can be collected from 15.00 today at 3 Theatre Street, Norwich', '3 Theatre Street, Norwich', 'today 15:00'],
+  ['us', 'Your oil change is set for Wed 6/9 @ 8:15a. Shop is at 2210 N Lincoln Ave, Chicago IL. We open at 7.', '2210 N Lincoln Ave, Chicago IL', 'tomorrow 08:15'],
+  ['us', 'Camp pickup is today at 3:45 PM (not 3:15). 980 Lakeshore Dr, Evanston, IL 60202', '980 Lakeshore Dr, Evanston, IL 60202', 'today 15:45'],
+  ['us', 'Order placed today 8:02 AM. We will text you when it is ready at 44 Elm St, Aurora, IL.', '44 Elm St, Aurora, IL', null],
+  ['us', 'Your class on Friday at 6 PM is confirmed. Waitlist spots are released tomorrow at 9 AM. 12 Gym Way, Niles, IL', '12 Gym Way, Niles, IL', null],
+  ['us', 'Online check-in opens tomorrow at 6:40 AM for your June 10 flight from 5700 S Cicero Ave, Chicago, IL.', '5700 S Cicero Ave, Chicago, IL', null],
+  ['gb', 'Please confirm by 5pm today. Your MOT is on 15 June at 9am, 7 Mill Lane, Ely CB7 4AA.', '7 Mill Lane, Ely CB7 4AA', null],
+  ['gb', 'We tried to reach you today at 8:10am about your fitting on Thursday. 19 Park Row, Leeds', '19 Park Row, Leeds', null],
+  ['gb', 'Your appointment the day after tomorrow at 11am is at 5 Castle Street, Bath.', '5 Castle Street, Bath', null],
+  ['gb', 'See you a week tomorrow at 2pm, 5 Castle Street, Bath.', '5 Castle Street, Bath', null],
+  ['gb', 'Follow-up is two weeks from today at 2pm, 5 Castle Street, Bath.', '5 Castle Street, Bath', null],
+  ['au', 'Reminder: physio 9/6 at 4.15pm. Level 2, 88 George St, Parramatta NSW 2150. Reply Y', '88 George St, Parramatta NSW 2150', 'tomorrow 16:15'],
+  ['us', 'Your visit is June 9, 2028 at 10:00 AM at 300 Oak St, Elgin, IL.', '300 Oak St, Elgin, IL', null],
+  ['us', 'Your card will be charged tomorrow at 9:00 AM. Dinner is Saturday 7 PM at 61 River Rd, Geneva, IL.', '61 River Rd, Geneva, IL', null],
+  ['us', 'Your locker code works until tomorrow 9:00 PM. 700 Main St, Wheaton, IL', '700 Main St, Wheaton, IL', null],
+  ['us', 'Vet drop-off tomorrow 7:30 AM, no food after midnight. 15 Paw Ct, Lisle, IL 60532', '15 Paw Ct, Lisle, IL 60532', 'tomorrow 07:30'],
+  ['ca', 'Skate sharpening pickup: June 9th, 5:15 pm. 230 King St W, Kitchener, ON N2G 1B3. Store hours 10-6.', '230 King St W, Kitchener, ON N2G 1B3', 'tomorrow 17:15'],
+  ['us', 'The office is closed tomorrow from 1 PM, so we will see you on Thursday at 10 AM. 9 Court Pl, Joliet, IL', '9 Court Pl, Joliet, IL', null],
+  ['gb', 'Registration for the 20 June race shuts tomorrow at noon. Start line: 1 Pier Road, Deal', '1 Pier Road, Deal', null],
+  ['us', 'We will release your table tonight at 8 PM unless you reply. It is for June 12 at 7 PM, 5 Fig St, Skokie, IL', '5 Fig St, Skokie, IL', null],
+  ['us', 'A reminder goes out tomorrow at 8 AM. Your surgery is Friday, June 11 at 6:30 AM, 800 Biesterfield Rd, Elk Grove Village, IL', '800 Biesterfield Rd, Elk Grove Village, IL', null],
+  ['gb', 'Parents evening: TOMORROW 16:40\nSt Anne’s School\n2 Glebe Road\nWitney\nOX28 6AB', '2 Glebe Road, Witney, OX28 6AB', 'tomorrow 16:40'],
+  ['us', 'Haircuts from 25.00 today! Yours is at 11 AM on June 22, 4 Shear St, Berwyn, IL', '4 Shear St, Berwyn, IL', null],
+  ['gb', 'Lunch deals start at 12.50 today at 6 Bridge Street, Ayr', '6 Bridge Street, Ayr', null],
+];
