@@ -35,10 +35,10 @@ function PhoneScreen() {
   );
 }
 
-function mount(id: string, content: ReactNode) {
+function renderInto(id: string, content: ReactNode) {
   const element = document.getElementById(id);
   if (element) createRoot(element).render(content);
 }
 
-mount('phone', <PhoneScreen />);
-mount('panel', <SimulationPanel simulation={simulation} />);
+renderInto('phone', <PhoneScreen />);
+renderInto('panel', <SimulationPanel simulation={simulation} />);

@@ -1,7 +1,7 @@
 import stored from '../fixtures/stored-v1.json';
 import { NOTHING_LEFT, opened, SAVE, saved, TestPhone } from '../support/trips';
 
-const KEYS = ['trip', 'history', 'alerts', 'settings'].map(
+const RECORD_KEYS = ['trip', 'history', 'alerts', 'settings'].map(
   name => `leaveTime.${name}`,
 );
 
@@ -97,9 +97,9 @@ test('a write that lands late does not undo a later one', async () => {
   expect((await app.relaunch()).look.leaveAt).toBe(80);
 });
 
-describe.each(KEYS)('%s', key => {
+describe.each(RECORD_KEYS)('%s', key => {
   const others = app =>
-    KEYS.filter(other => other !== key).map(other =>
+    RECORD_KEYS.filter(other => other !== key).map(other =>
       JSON.parse(app.phone.storage.items.get(other)),
     );
 

@@ -12,11 +12,11 @@ import { SAVE } from '../support/trips';
 const mockRendered = [];
 jest.mock('../../src/components/ui/Words', () => {
   const { Words } = jest.requireActual('../../src/components/ui/Words');
-  return { Words: props => (mockRendered.push(props.as), Words(props)) };
+  return { Words: props => mockRendered.push(props.as) && Words(props) };
 });
 jest.mock('../../src/components/ui/Glyph', () => {
   const { Glyph } = jest.requireActual('../../src/components/ui/Glyph');
-  return { Glyph: props => (mockRendered.push('glyph'), Glyph(props)) };
+  return { Glyph: props => mockRendered.push('glyph') && Glyph(props) };
 });
 
 async function tick(app, seconds) {

@@ -2,8 +2,8 @@ import { AIRPORT } from '../../src/api/standin/places';
 import { lookAt } from '../../tools/replay/look';
 import { Player } from '../../tools/replay/player';
 
-export const START = '2027-02-10T09:00:00+01:00';
-export const ZONE = 'Europe/Paris';
+const START = '2027-02-10T09:00:00+01:00';
+const ZONE = 'Europe/Paris';
 
 /** Due at minute 100 with a 30-minute drive: get ready at 50, leave at 60. */
 export const SAVE = {

@@ -1,6 +1,12 @@
 import type { AppMode } from '../../src/api/standin';
 import type { Grants, PermissionStep } from '../../src/core/model';
-import { Buttons, Group, type SectionProps, Select, Toggle } from './controls';
+import {
+  Buttons,
+  Fieldset,
+  type SectionProps,
+  Select,
+  Toggle,
+} from './controls';
 
 const PROMPTS: [PermissionStep, string][] = [
   ['whileInUse', 'location'],
@@ -14,7 +20,7 @@ export function PermissionSection({ simulation }: SectionProps) {
   const set = (changes: Partial<Grants>) =>
     simulation.act(() => permissions.set(changes));
   return (
-    <Group title="Permissions">
+    <Fieldset title="Permissions">
       <Select
         label="Location"
         value={grants.location}
@@ -55,7 +61,7 @@ export function PermissionSection({ simulation }: SectionProps) {
           onChange={isOn => simulation.act(() => (allows[step] = isOn))}
         />
       ))}
-    </Group>
+    </Fieldset>
   );
 }
 
@@ -64,7 +70,7 @@ export function AppSection({ simulation }: SectionProps) {
   const switchTo = (mode: AppMode) => () =>
     simulation.act(() => phone.setMode(mode));
   return (
-    <Group title={`App: ${phone.mode}`}>
+    <Fieldset title={`App: ${phone.mode}`}>
       <Buttons
         actions={
           phone.mode === 'open'
@@ -85,7 +91,7 @@ export function AppSection({ simulation }: SectionProps) {
           simulation.act(() => (phone.storage.isFull = isFull))
         }
       />
-    </Group>
+    </Fieldset>
   );
 }
 
@@ -97,13 +103,13 @@ export function ClipboardSection({ simulation }: SectionProps) {
         (phone.clipboard = text ? { kind: 'text', text } : { kind: 'empty' }),
     );
   return (
-    <Group title="Clipboard">
+    <Fieldset title="Clipboard">
       <textarea
         aria-label="Clipboard"
         rows={3}
         value={phone.clipboard.kind === 'text' ? phone.clipboard.text : ''}
         onChange={event => copy(event.target.value)}
       />
-    </Group>
+    </Fieldset>
   );
 }

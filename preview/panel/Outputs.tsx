@@ -1,17 +1,17 @@
 import { PLACES } from '../../src/api/standin/places';
 import { momentText } from '../../src/core/time/wording';
-import { Group, type SectionProps } from './controls';
+import { Fieldset, type SectionProps } from './controls';
 
 function Lines({ title, lines }: { title: string; lines: string[] }) {
   return (
-    <Group title={title}>
+    <Fieldset title={title}>
       <ul aria-label={title}>
         {lines.map((line, index) => (
           <li key={index}>{line}</li>
         ))}
       </ul>
       {lines.length === 0 && <p>None</p>}
-    </Group>
+    </Fieldset>
   );
 }
 
@@ -45,9 +45,9 @@ export function OutputSections({ simulation: { phone } }: SectionProps) {
         lines={watcher ? [`On, ${watcher.accuracy}`] : []}
       />
       <Lines title="Links opened" lines={phone.links.opened} />
-      <Group title="Places to search for">
+      <Fieldset title="Places to search for">
         <p>{PLACES.map(place => place.name).join(' · ')}</p>
-      </Group>
+      </Fieldset>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { VoiceReply, VoiceRequest } from '../../src/api/ports';
 import { nextTimeOfDay } from '../../src/core/time/deadlines';
-import { Buttons, Group, type SectionProps } from './controls';
+import { Buttons, Fieldset, type SectionProps } from './controls';
 
 export function SiriSection({ simulation: { phone } }: SectionProps) {
   const [place, setPlace] = useState('the airport');
@@ -25,7 +25,7 @@ export function SiriSection({ simulation: { phone } }: SectionProps) {
 
   const { request, reply } = exchange ?? {};
   return (
-    <Group title="Siri">
+    <Fieldset title="Siri">
       <label>
         Where to?{' '}
         <input
@@ -64,6 +64,6 @@ export function SiriSection({ simulation: { phone } }: SectionProps) {
           }}
         />
       )}
-    </Group>
+    </Fieldset>
   );
 }

@@ -3,13 +3,19 @@ import { metresBetween } from '../../src/core/geo';
 import { DAY, HOUR, MINUTE } from '../../src/core/time/units';
 import { clockText } from '../../src/core/time/wording';
 import { destinationOf } from '../../src/core/trip';
-import { Buttons, Group, type SectionProps, Select, Toggle } from './controls';
+import {
+  Buttons,
+  Fieldset,
+  type SectionProps,
+  Select,
+  Toggle,
+} from './controls';
 
 export function ClockSection({ simulation }: SectionProps) {
   const { phone } = simulation;
   const skip = (ms: number) => () => simulation.skip(ms);
   return (
-    <Group title={`Clock: ${clockText(phone.clock.now(), phone.regional)}`}>
+    <Fieldset title={`Clock: ${clockText(phone.clock.now(), phone.regional)}`}>
       <Buttons
         actions={{
           '+1 min': skip(MINUTE),
@@ -26,7 +32,7 @@ export function ClockSection({ simulation }: SectionProps) {
           simulation.act(() => phone.setRegional({ uses24HourClock }))
         }
       />
-    </Group>
+    </Fieldset>
   );
 }
 
@@ -48,7 +54,7 @@ export function RoadSection({ simulation }: SectionProps) {
   };
 
   return (
-    <Group title="Position and traffic">
+    <Fieldset title="Position and traffic">
       <p>
         {(metres / 1000).toFixed(1)} km from {goal.name}
       </p>
@@ -87,6 +93,6 @@ export function RoadSection({ simulation }: SectionProps) {
       <p>
         A move counts within 30 simulated seconds, and traffic within 5 minutes.
       </p>
-    </Group>
+    </Fieldset>
   );
 }

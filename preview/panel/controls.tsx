@@ -5,7 +5,7 @@ export interface SectionProps {
   simulation: Simulation;
 }
 
-export const Group = ({
+export const Fieldset = ({
   title,
   children,
 }: {

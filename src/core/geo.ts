@@ -29,7 +29,7 @@ export function metresMoved(from: GeoPoint, fix: Fix): number {
   return metres < fix.accuracyM ? 0 : metres;
 }
 
-export const originOf = (trip: RunningTrip): GeoPoint => ({
+export const tripOrigin = (trip: RunningTrip): GeoPoint => ({
   lat: trip.originLat,
   lng: trip.originLng,
 });

@@ -15,7 +15,7 @@ export interface Fix extends GeoPoint {
   at: number;
 }
 
-export const PHASES = ['relax', 'getReady', 'leave'] as const;
+const PHASES = ['relax', 'getReady', 'leave'] as const;
 export const RUNNING_STATES = [...PHASES, 'onMyWay'] as const;
 export const ENDINGS = ['arrived', 'cancelled', 'expired'] as const;
 export const STARTING_WAYS = [

@@ -1,4 +1,4 @@
-import { metresMoved, originOf } from './geo';
+import { metresMoved, tripOrigin } from './geo';
 import type { Fix, GeoPoint, MapsFailure, RunningTrip } from './model';
 import { FRESH_FIX_AGE, OVERDUE_AFTER } from './thresholds';
 import type { Drive } from './traffic';
@@ -25,7 +25,7 @@ export const trackingFor = (
 ): Tracking => ({
   fix: null,
   insideSince: null,
-  askedFrom: originOf(trip),
+  askedFrom: tripOrigin(trip),
   lastAttemptAt,
   isAsking: false,
   isTriggered: false,

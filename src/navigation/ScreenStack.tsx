@@ -7,18 +7,18 @@ import type { RouteParams } from '../features/routes';
 import { Preferences } from '../features/settings/screens/Preferences';
 import { TripForm } from '../features/trip/screens/TripForm';
 
-const Stack = createNativeStackNavigator<RouteParams>();
+const Routes = createNativeStackNavigator<RouteParams>();
 
 export function ScreenStack() {
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={TripHome} />
-        <Stack.Screen name="TripForm" component={TripForm} />
-        <Stack.Screen name="MapsPicker" component={MapsPicker} />
-        <Stack.Screen name="History" component={History} />
-        <Stack.Screen name="Settings" component={Preferences} />
-      </Stack.Navigator>
+      <Routes.Navigator screenOptions={{ headerShown: false }}>
+        <Routes.Screen name="Home" component={TripHome} />
+        <Routes.Screen name="TripForm" component={TripForm} />
+        <Routes.Screen name="MapsPicker" component={MapsPicker} />
+        <Routes.Screen name="History" component={History} />
+        <Routes.Screen name="Settings" component={Preferences} />
+      </Routes.Navigator>
     </NavigationContainer>
   );
 }

@@ -11,11 +11,11 @@ export function createTicker(runtime: Runtime): TimeSource {
   function arm() {
     clearTimeout(timer);
     if (listeners.size > 0 && runtime.snapshot().isForeground) {
-      timer = setTimeout(tick, SECOND - (runtime.now() % SECOND));
+      timer = setTimeout(tellListeners, SECOND - (runtime.now() % SECOND));
     }
   }
 
-  function tick() {
+  function tellListeners() {
     if (runtime.snapshot().isForeground)
       listeners.forEach(listener => listener());
     arm();
@@ -24,7 +24,8 @@ export function createTicker(runtime: Runtime): TimeSource {
   return {
     now: runtime.now,
     onTick(listener) {
-      if (listeners.size === 0) stopFollowing = runtime.subscribe(tick);
+      if (listeners.size === 0)
+        stopFollowing = runtime.subscribe(tellListeners);
       listeners.add(listener);
       arm();
       return () => {

@@ -1,9 +1,9 @@
 import { typeAtScale, type TypeRole } from './type';
 
 // The browser's text size stands in for Dynamic Type.
-const scale =
+const browserScale =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
-export const useTextScale = () => scale;
+export const useTextScale = () => browserScale;
 
-export const typeStyle = (role: TypeRole) => typeAtScale(role, scale);
+export const typeStyle = (role: TypeRole) => typeAtScale(role, browserScale);

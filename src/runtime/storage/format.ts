@@ -10,7 +10,7 @@ import {
 import { EMPTY_RECORDS, type Records } from '../../core/state';
 import { areMinutesValid, type MinutesField } from '../../core/validation';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const instant = v.pipe(v.string(), v.transform(Date.parse), v.finite());
 const optionalInstant = v.nullable(instant);

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import { createIphone } from '..';
-import { emit, native, nativeError } from './nativeBoundary';
+import { fireNativeEvent, native, nativeError } from './nativeBoundary';
 
 jest.mock('../specs/NativePhone', () => require('./nativeBoundary'));
 jest.mock('react-native-geolocation-service', () => ({}));
@@ -41,9 +41,9 @@ test.each([
 ] as const)('%s changes are reported until stopped', (port, event) => {
   const listener = jest.fn();
   const stop = phone[port].onChange(listener);
-  emit(event);
+  fireNativeEvent(event);
   stop();
-  emit(event);
+  fireNativeEvent(event);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 

@@ -39,7 +39,7 @@ export const native = {
 
 export default native;
 
-export function emit(name: EventName) {
+export function fireNativeEvent(name: EventName) {
   [...listeners].filter(each => each.name === name).forEach(({ run }) => run());
 }
 

@@ -22,7 +22,10 @@ const position = (accuracy: number, timestamp = Date.now()) => ({
   timestamp,
 });
 const phoneReports = (accuracy: number) =>
-  DeviceEventEmitter.emit('geolocationDidChange', position(accuracy, 1000.7));
+  DeviceEventEmitter.fireNativeEvent(
+    'geolocationDidChange',
+    position(accuracy, 1000.7),
+  );
 const accuraciesSet = () =>
   library.startObserving.mock.calls.map(([options]) => options.accuracy.ios);
 
@@ -52,7 +55,10 @@ describe('watch', () => {
     const onFix = jest.fn();
     positioning.watch('near', onFix);
     phoneReports(-1);
-    DeviceEventEmitter.emit('geolocationError', { code: 2, message: 'Lost' });
+    DeviceEventEmitter.fireNativeEvent('geolocationError', {
+      code: 2,
+      message: 'Lost',
+    });
     phoneReports(35);
     expect(onFix.mock.calls).toEqual([
       [{ lat: 51.5, lng: -0.1, accuracyM: 35, at: 1000 }],

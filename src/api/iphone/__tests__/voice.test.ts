@@ -1,6 +1,6 @@
 import type { VoiceReply } from '../../ports';
 import { voice } from '../voice';
-import { emit, native, settle } from './nativeBoundary';
+import { fireNativeEvent, native, settle } from './nativeBoundary';
 import { voiceReplies, voiceRequests, wire } from './wire';
 
 jest.mock('../specs/NativePhone', () => require('./nativeBoundary'));
@@ -9,7 +9,7 @@ let waiting: { id: string; json: string }[];
 
 function siriAsks(id: string, request: object) {
   waiting.push({ id, json: JSON.stringify(request) });
-  emit('onVoiceRequest');
+  fireNativeEvent('onVoiceRequest');
 }
 
 const answers = () =>

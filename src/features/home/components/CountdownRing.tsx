@@ -6,12 +6,12 @@ import { typeRoles, useTextScale } from '../../../theme';
 
 const SIZE = 214;
 const STROKE = 10;
-const RADIUS = (SIZE - STROKE) / 2;
-const ROUND = 2 * Math.PI * RADIUS;
+const RING_RADIUS = (SIZE - STROKE) / 2;
+const ROUND = 2 * Math.PI * RING_RADIUS;
 const CIRCLE = {
   cx: SIZE / 2,
   cy: SIZE / 2,
-  r: RADIUS,
+  r: RING_RADIUS,
   strokeWidth: STROKE,
   fill: 'none',
 };

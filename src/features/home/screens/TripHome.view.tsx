@@ -31,7 +31,7 @@ export type HomeAction =
   | 'keep'
   | Remedy;
 
-export interface TripHomeViewProps {
+interface TripHomeViewProps {
   storageStatus: StorageStatus;
   trip: RunningTrip | null;
   failure: RecalculationFailure | null;

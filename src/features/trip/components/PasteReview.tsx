@@ -13,7 +13,7 @@ import { hue } from '../../../theme';
 import { DeadlineField } from './DeadlineField';
 import { MarkedText } from './MarkedText';
 
-export interface PasteReviewProps {
+interface PasteReviewProps {
   pasted: PasteResult;
   regional: Regional;
   onUse(address: string, time: number | null): void;
