@@ -14,7 +14,7 @@ body > div {
   top: 24px;
   left: 24px;
   width: 390px;
-  height: min(800px, 100vh - 48px);
+  height: min(844px, 100vh - 48px);
   display: flex;
   overflow: hidden;
   border-radius: 20px;

@@ -22,6 +22,7 @@ test('the ETA leaves out the buffer, and lateness counts it, rounded up', async 
   expect(app.look).toMatchObject({ etaAt: 90.1, lateMin: 1 });
   expect(app.phone.liveActivity.running.state).toMatchObject({
     phase: 'onMyWay',
+    etaAt: app.instantAt(91),
     lateMin: 1,
     next: null,
   });

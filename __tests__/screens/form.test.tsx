@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { HOME } from '../../src/api/standin/places';
 import {
   expectNoText,
@@ -36,6 +37,9 @@ test('each error names its limit, keeps what was typed, and clears on an edit', 
     'Enter whole minutes from 0 to 120',
   ].forEach(expectText);
   expectValue('Warning (min)', '2.5');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Not saved. Check the form.',
+  );
 
   await app.type('Parking buffer (min)', ' 5 min');
   expectNoText('Enter whole minutes from 0 to 120');

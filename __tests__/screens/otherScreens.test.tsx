@@ -93,6 +93,23 @@ describe('settings', () => {
     expect(screen.getByLabelText('Notifications, Off')).toBeOnTheScreen();
   });
 
+  test('permissions can be given before any trip, as Siri needs', async () => {
+    const app = await shown();
+    await app.after(() =>
+      app.phone.permissions.set({
+        location: 'notAsked',
+        notifications: 'notAsked',
+      }),
+    );
+    await app.press('Settings');
+    await app.press('Ask for permission');
+    expect(app.seen.grants).toMatchObject({
+      location: 'always',
+      notifications: 'granted',
+    });
+    expectNoText('Ask for permission');
+  });
+
   test('deleting all history asks first and leaves the running trip', async () => {
     const app = await shown(SAVE, SAVE);
     await app.press('Settings');

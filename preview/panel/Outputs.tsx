@@ -37,7 +37,9 @@ export function OutputSections({ simulation: { phone } }: SectionProps) {
       />
       <Lines
         title="Pending alerts"
-        lines={alertLines([...phone.alerts.pending.values()])}
+        lines={alertLines(
+          [...phone.alerts.pending.values()].sort((a, b) => a.at - b.at),
+        )}
       />
       <Lines title="Live Activity" lines={activityLines ?? []} />
       <Lines

@@ -1,4 +1,4 @@
-import { minutesLateOnTheWay } from './leaveTime';
+import { minutesLateOnTheWay, shownEta } from './leaveTime';
 import type { ActivityState, RunningTrip } from './model';
 import { ACTIVITY_LIFETIME } from './thresholds';
 
@@ -15,7 +15,8 @@ function nextPhaseOf({
 }
 
 export function activityStateOf(trip: RunningTrip): ActivityState {
-  const { etaAt, leaveAt } = trip;
+  const { leaveAt } = trip;
+  const etaAt = trip.etaAt === null ? null : shownEta(trip.etaAt);
   const next = nextPhaseOf(trip);
   return {
     phase: trip.state,
@@ -23,7 +24,7 @@ export function activityStateOf(trip: RunningTrip): ActivityState {
     targetAt: next?.at ?? etaAt ?? leaveAt,
     leaveAt,
     etaAt,
-    lateMin: etaAt === null ? null : minutesLateOnTheWay(trip, etaAt),
+    lateMin: trip.etaAt === null ? null : minutesLateOnTheWay(trip, trip.etaAt),
     next,
   };
 }

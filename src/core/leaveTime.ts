@@ -25,6 +25,9 @@ export function leaveTimes(
 /** Rounded up, so that it adds up with a leave time that is rounded down. */
 export const driveMinutes = (driveSec: number) => Math.ceil(driveSec / 60);
 
+/** Rounded up, as lateness is, so that the two add up on screen. */
+export const shownEta = (etaAt: number) => Math.ceil(etaAt / MINUTE) * MINUTE;
+
 export const minutesPast = (instant: number, now: number) =>
   Math.max(0, Math.floor((now - instant) / MINUTE));
 

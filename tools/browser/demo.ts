@@ -85,7 +85,7 @@ export async function startDemo(
   const browser = await launchChromium();
 
   async function open(deviceScaleFactor = 1) {
-    const viewport = { width: 1280, height: 848 };
+    const viewport = { width: 1280, height: 892 };
     const page = await browser.newPage({
       viewport,
       deviceScaleFactor,

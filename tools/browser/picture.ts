@@ -30,7 +30,7 @@ async function main() {
   await demo.page.setContent(
     `<main style="display:inline-flex;gap:24px;padding:24px;background:#1a1a1a">${images.join('')}</main>`,
   );
-  await demo.page.setViewportSize({ width: 1720, height: 880 });
+  await demo.page.setViewportSize({ width: 1720, height: 920 });
   await demo.page.locator('main').screenshot({ path: 'docs/phases.png' });
   await server.stop();
 }

@@ -3,16 +3,11 @@ import type { Snapshot } from '../../runtime';
 import type { GlyphName, TintName } from '../../theme';
 
 export type Remedy =
-  | 'openSettings'
-  | 'askNotifications'
-  | 'askLocation'
-  | 'retry'
-  | 'acceptDamage';
+  'openSettings' | 'askPermissions' | 'retry' | 'acceptDamage';
 
 export const REMEDY_LABELS: Record<Remedy, string> = {
   openSettings: 'Open Settings',
-  askNotifications: 'Allow',
-  askLocation: 'Allow',
+  askPermissions: 'Allow',
   retry: 'Try again',
   acceptDamage: 'OK',
 };
@@ -33,7 +28,7 @@ export const NOTICES = {
   notificationsNotAsked: notice(
     'alarm',
     'bellOff',
-    'askNotifications',
+    'askPermissions',
     NO_ALERTS,
   ),
   alertRefused: notice(
@@ -61,7 +56,7 @@ export const NOTICES = {
     'Time Sensitive Notifications are off, so a Focus can silence the leave alert.',
   ),
   locationDenied: notice('caution', 'locate', 'openSettings', NO_LOCATION),
-  locationNotAsked: notice('caution', 'locate', 'askLocation', NO_LOCATION),
+  locationNotAsked: notice('caution', 'locate', 'askPermissions', NO_LOCATION),
   alwaysDenied: notice(
     'caution',
     'locate',

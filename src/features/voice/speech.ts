@@ -1,5 +1,5 @@
 import type { VoiceReply } from '../../api/ports';
-import { minutesLate } from '../../core/leaveTime';
+import { minutesLate, shownEta } from '../../core/leaveTime';
 import type { RunningTrip } from '../../core/model';
 import { FURTHEST_DEADLINE } from '../../core/thresholds';
 import { DAY } from '../../core/time/units';
@@ -52,7 +52,9 @@ export const sayMapsFailed = (failure: RecalculationFailure | null) =>
 
 export function sayNoPosition({ grants }: Snapshot) {
   if (!isLocationAllowed(grants))
-    return say('I need your location for that. Open Leave Time to allow it.');
+    return say(
+      "I need your location for that. Allow it in Leave Time's settings.",
+    );
   if (!grants?.isLocationPrecise) {
     return say(
       'I need your precise location for that. Turn it on for Leave Time in Settings.',
@@ -104,6 +106,6 @@ export function sayOnTheWay(
   const lateMin = minutesLate(trip, now);
   const verdict = lateMin ? `${spokenMinutes(lateMin)} late` : 'on time';
   return say(
-    `You should reach ${trip.destinationName} at ${momentText(trip.etaAt, now, regional)}, ${verdict}.`,
+    `You should reach ${trip.destinationName} at ${momentText(shownEta(trip.etaAt), now, regional)}, ${verdict}.`,
   );
 }

@@ -1,5 +1,6 @@
 import type { PlannerEvent } from '../../core/events';
 import type { PermissionStep, RunningTrip, Settings } from '../../core/model';
+import { nextPermissionStep } from '../../core/permissions';
 import { SECOND } from '../../core/time/units';
 import { areMinutesValid } from '../../core/validation';
 import type { Hub } from '../hub';
@@ -53,6 +54,22 @@ export function createCommands(
       return { kind: 'done', trip: hub.trip ?? trip };
     });
 
+  async function requestPermission(step: PermissionStep) {
+    // A failed prompt leaves the permission as it was, which the reread shows.
+    await permissions.request(step).catch(() => {});
+    await grantsLane.serve();
+  }
+
+  async function requestOpenPermissions() {
+    const asked: PermissionStep[] = [];
+    const next = () =>
+      hub.state.grants && nextPermissionStep(hub.state.grants, asked);
+    for (let step = next(); step; step = next()) {
+      await requestPermission(step);
+      asked.push(step);
+    }
+  }
+
   const { saveTrip, returnHere } = saveCommands(hub);
 
   return {
@@ -85,11 +102,8 @@ export function createCommands(
       if (isValid) hub.dispatch({ type: 'settingsChanged', changes });
       return isValid;
     }),
-    async requestPermission(step: PermissionStep) {
-      // A failed prompt leaves the permission as it was, which the reread shows.
-      await permissions.request(step).catch(() => {});
-      await grantsLane.serve();
-    },
+    requestPermission,
+    requestOpenPermissions,
     openSystemSettings: () => permissions.openSystemSettings().catch(() => {}),
     readClipboard: () =>
       hub.phone.readClipboard().catch(() => ({ kind: 'refused' }) as const),

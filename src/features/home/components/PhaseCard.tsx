@@ -4,6 +4,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Glyph, Words } from '../../../components/ui';
+import { shownEta } from '../../../core/leaveTime';
 import { phaseSpan } from '../../../core/phases';
 import { clockText } from '../../../core/time/wording';
 import { FADE_MS, gap, phaseLooks } from '../../../theme';
@@ -17,10 +18,9 @@ export const OVERLAP = 20;
 
 export function PhaseCard({ trip, failure, regional }: TrafficProps) {
   const { fill, ink, word, glyph } = phaseLooks[trip.state];
-  const fading = useAnimatedStyle(
-    () => ({ backgroundColor: withTiming(fill, { duration: FADE_MS }) }),
-    [fill],
-  );
+  const fading = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(fill, { duration: FADE_MS }),
+  }));
   const span = phaseSpan(trip);
 
   return (
@@ -51,7 +51,7 @@ export function PhaseCard({ trip, failure, regional }: TrafficProps) {
         )}
         {trip.etaAt !== null && (
           <RingFigure
-            figure={clockText(trip.etaAt, regional)}
+            figure={clockText(shownEta(trip.etaAt), regional)}
             note="expected arrival"
             color={ink}
           />

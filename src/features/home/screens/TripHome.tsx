@@ -61,11 +61,7 @@ export function TripHome({ navigation }: RouteProps<'Home'>) {
     keep: () => setTripIdToCancel(undefined),
     cancel: () => commands.cancelTrip(tripIdToCancel),
     openSettings: commands.openSystemSettings,
-    askNotifications: () => commands.requestPermission('notifications'),
-    askLocation: () =>
-      commands
-        .requestPermission('whileInUse')
-        .then(() => commands.requestPermission('always')),
+    askPermissions: commands.requestOpenPermissions,
     retry: commands.catchUp,
     acceptDamage: commands.acceptDamage,
   };

@@ -19,6 +19,7 @@ const meta = {
     },
     erasing,
     isWriteFailing: false,
+    onAskPermissions: ignore,
     onOpenSystemSettings: ignore,
     onBack: ignore,
   },
@@ -38,6 +39,16 @@ export const WithProblems: Scene = {
       isTimeSensitiveOn: false,
     },
     isWriteFailing: true,
+  },
+};
+export const NothingAskedYet: Scene = {
+  args: {
+    grants: {
+      location: 'notAsked',
+      isLocationPrecise: true,
+      notifications: 'notAsked',
+      isTimeSensitiveOn: false,
+    },
   },
 };
 export const AskingToErase: Scene = {

@@ -62,6 +62,7 @@ export function Preferences({ navigation }: RouteProps<'Settings'>) {
         },
       }}
       isWriteFailing={useMirror('isWriteFailing')}
+      onAskPermissions={commands.requestOpenPermissions}
       onOpenSystemSettings={commands.openSystemSettings}
       onBack={navigation.goBack}
     />

@@ -9,6 +9,7 @@ import {
 } from '../../../components/ui';
 import { MAPS_APP_NAMES } from '../../../core/mapsApps';
 import type { Grants, MapsApp } from '../../../core/model';
+import { nextPermissionStep } from '../../../core/permissions';
 import { type MinutesEntry, MinutesInput } from '../../shared/MinutesInput';
 import { WriteFailureNotice } from '../../shared/WriteFailureNotice';
 import { GrantRows } from '../components/GrantRows';
@@ -29,6 +30,7 @@ interface PreferencesViewProps {
     onErase(): void;
   };
   isWriteFailing: boolean;
+  onAskPermissions(): void;
   onOpenSystemSettings(): void;
   onBack(): void;
 }
@@ -47,6 +49,7 @@ export function PreferencesView(props: PreferencesViewProps) {
     grants,
     erasing,
     isWriteFailing,
+    onAskPermissions,
     onOpenSystemSettings,
     onBack,
   } = props;
@@ -81,6 +84,10 @@ export function PreferencesView(props: PreferencesViewProps) {
       <Paper>
         <Heading>Permissions</Heading>
         {grants && <GrantRows grants={grants} />}
+        {/* iOS lists a permission in its own settings only once it has been asked for. */}
+        {grants && nextPermissionStep(grants, []) && (
+          <ActionButton label="Ask for permission" onPress={onAskPermissions} />
+        )}
         <ActionButton
           label="Open iPhone Settings"
           weight="second"

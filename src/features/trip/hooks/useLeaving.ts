@@ -30,10 +30,14 @@ export function useLeaving({
     if (isSaved) navigation.popTo('Home');
   }, [navigation, isSaved]);
 
+  const close = () => setHeld(undefined);
   return (
     held && {
-      onDiscard: () => navigation.dispatch(held),
-      onStay: () => setHeld(undefined),
+      onStay: close,
+      onDiscard() {
+        close();
+        navigation.dispatch(held);
+      },
     }
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useTimeSource } from '../../../components/ticking';
 import type { PermissionStep } from '../../../core/model';
 import { nextPermissionStep } from '../../../core/permissions';
@@ -11,6 +11,9 @@ import { useOneAtATime } from './useOneAtATime';
 
 export type SaveOutcome =
   SaveResult | Unavailable | { kind: 'needsPermission'; step: PermissionStep };
+
+/** These open a page or a sheet, which VoiceOver reads by itself. */
+const QUESTIONS: SaveOutcome['kind'][] = ['needsPermission', 'wouldReplace'];
 
 /** Save checks the fields, then asks for what was never asked, then saves. */
 export function useSaving(request: SaveRequest) {
@@ -38,6 +41,9 @@ export function useSaving(request: SaveRequest) {
   async function save(replacesTripId?: string) {
     Keyboard.dismiss();
     const outcome = await attempt(replacesTripId);
+    if (outcome.kind !== 'saved' && !QUESTIONS.includes(outcome.kind)) {
+      AccessibilityInfo.announceForAccessibility('Not saved. Check the form.');
+    }
     setLast(before => ({ outcome, request, count: (before?.count ?? 0) + 1 }));
   }
 
