@@ -13,7 +13,7 @@ export function problemText(
     case 'noTrip':
       return 'That trip has ended. Save again to start a new one.';
     case 'overtaken':
-      return 'Another trip was saved just now. Save again to use this one.';
+      return 'Another trip was being saved just now. Save again to use this one.';
     case 'storageUnavailable':
       return "Can't read your trips, so nothing was saved. Try again.";
     default:

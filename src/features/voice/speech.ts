@@ -16,7 +16,7 @@ export const NO_STORAGE = say(
   "I can't read your trips right now. Unlock your iPhone and open Leave Time.",
 );
 export const OVERTAKEN = say(
-  'Another trip was saved just now, so I left that one running.',
+  "Another trip was being saved just now, so I haven't started this one.",
 );
 
 export const askToReplace = (running: RunningTrip): VoiceReply => ({

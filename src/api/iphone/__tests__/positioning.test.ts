@@ -22,10 +22,7 @@ const position = (accuracy: number, timestamp = Date.now()) => ({
   timestamp,
 });
 const phoneReports = (accuracy: number) =>
-  DeviceEventEmitter.fireNativeEvent(
-    'geolocationDidChange',
-    position(accuracy, 1000.7),
-  );
+  DeviceEventEmitter.emit('geolocationDidChange', position(accuracy, 1000.7));
 const accuraciesSet = () =>
   library.startObserving.mock.calls.map(([options]) => options.accuracy.ios);
 
@@ -55,7 +52,7 @@ describe('watch', () => {
     const onFix = jest.fn();
     positioning.watch('near', onFix);
     phoneReports(-1);
-    DeviceEventEmitter.fireNativeEvent('geolocationError', {
+    DeviceEventEmitter.emit('geolocationError', {
       code: 2,
       message: 'Lost',
     });
