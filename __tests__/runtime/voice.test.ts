@@ -127,6 +127,13 @@ test.each([
   expect(app.requests).toEqual([]);
 });
 
+test('return here refuses a vague fix', async () => {
+  const app = await cold({ accuracy: 1500 });
+  expect(
+    await speech(app, { kind: 'returnHere', deadline: app.instantAt(100) }),
+  ).toMatch(/can't find where you are/);
+});
+
 test('return here refuses an approximate position', async () => {
   const app = await cold();
   app.phone.permissions.set({ isLocationPrecise: false });

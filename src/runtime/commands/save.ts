@@ -1,5 +1,5 @@
 import type { CreatedVia, Fix, GeoPoint, RunningTrip } from '../../core/model';
-import { SPOT_FIX_AGE } from '../../core/thresholds';
+import { MOVE_M, SPOT_FIX_AGE } from '../../core/thresholds';
 import { SECOND } from '../../core/time/units';
 import type { RecalculationFailure } from '../../core/tracking';
 import { type Drive, driveToSave } from '../../core/traffic';
@@ -155,12 +155,12 @@ export function saveCommands(hub: Hub) {
     if (fault) return { kind: 'invalid', faults: { deadline: fault } };
     return commit({ ...terms, createdVia: 'returnHere' }, async () => {
       const { grants, settings } = hub.state;
-      // An approximate position is kilometres off, and would be the destination for good.
+      // An approximate or vague position can be kilometres off, and would be the destination for good.
       const mayLocate = isLocationAllowed(grants) && grants?.isLocationPrecise;
       const fix = mayLocate
         ? await askPosition(hub.phone, 'near', SPOT_FIX_AGE)
         : null;
-      if (!fix) return { kind: 'noOrigin' };
+      if (!fix || fix.accuracyM > MOVE_M) return { kind: 'noOrigin' };
       const plan = {
         destination: await describe(fix),
         deadline,
