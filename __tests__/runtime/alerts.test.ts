@@ -169,3 +169,10 @@ test('setting the clock back steps back, arms the alerts again and keeps recalcu
     leaveAlertAt: 55,
   });
 });
+
+test('setting the clock back a little sets the alert again without waiting for Maps', async () => {
+  const app = await saved({ at: 61, maps: 'hang' });
+  app.phone.setWallClockBy(-3 * MINUTE);
+  await app.settle();
+  expect(app.look).toMatchObject({ state: 'leave', leaveAlertAt: 60 });
+});

@@ -46,12 +46,11 @@ export type SaveResult =
   /** A later save began while this one waited for the phone. */
   | { kind: 'overtaken' };
 
-type Prepared = { kind: 'prepared'; plan: TripPlan } & Pick<
-  Quote,
-  'origin' | 'fix' | 'failure'
-> & {
-    drive: Drive;
-  };
+interface Prepared extends Pick<Quote, 'origin' | 'fix' | 'failure'> {
+  kind: 'prepared';
+  plan: TripPlan;
+  drive: Drive;
+}
 
 export function saveCommands(hub: Hub) {
   let saves = 0;

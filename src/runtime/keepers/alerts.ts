@@ -80,6 +80,8 @@ export function keepAlerts(hub: Hub, storeRecords: () => Promise<void>): Lane {
   const lane = createLane(clock, { reconcile, forget });
   hub.follow(() => hub.trip, lane.serve);
   hub.follow(() => hub.conditions.regional, lane.serve);
+  // A clock that is set back puts rung alerts ahead again, even if the trip is unchanged.
+  hub.phone.regional.onChange(lane.serve);
   // iOS may drop what it was given while notifications were off.
   hub.follow(() => hub.state.grants?.notifications, lane.recheck);
   return lane;
