@@ -1,15 +1,14 @@
 import type { AlertKind, Regional, RunningTrip } from './model';
-import { isWellAhead } from './phases';
+import { type Boundaries, isWellAhead } from './phases';
 import { SMALLEST_SHIFT } from './thresholds';
 import { clockText } from './time/wording';
 
 type AlertTimes = Pick<RunningTrip, 'readyAlertAt' | 'leaveAlertAt'>;
-type Times = Pick<RunningTrip, 'readyAt' | 'leaveAt'>;
 
 export const NO_ALERTS: AlertTimes = { readyAlertAt: null, leaveAlertAt: null };
 
 /** After a save or edit. The screen speaks for the times already past. */
-export const alertsAfresh = (times: Times, now: number): AlertTimes => ({
+export const alertsAfresh = (times: Boundaries, now: number): AlertTimes => ({
   readyAlertAt: times.readyAt > now ? times.readyAt : null,
   leaveAlertAt: times.leaveAt > now ? times.leaveAt : null,
 });
@@ -27,7 +26,7 @@ function follow(alertAt: number | null, dueAt: number, now: number) {
 /** After a recalculation: an alert that was overtaken rings now, and none rings twice. */
 export function alertsFollowing(
   before: AlertTimes,
-  times: Times,
+  times: Boundaries,
   now: number,
 ): AlertTimes {
   const areBothDue =

@@ -10,7 +10,7 @@ import {
   OVERDUE_AFTER,
   USABLE_FIX_AGE,
 } from './thresholds';
-import { ageOf, hasFreshFix, type Tracking } from './tracking';
+import { ageOf, isFresh, type Tracking } from './tracking';
 import { destinationOf } from './trip';
 
 export const showsAway = (trip: RunningTrip, fix: Fix) =>
@@ -61,5 +61,5 @@ export function arrivedAt(
     return ageOf(fix, now) < USABLE_FIX_AGE ? trip.deadline : null;
   }
   // Arriving withdraws the alerts, so it never rests on where the phone was a while ago.
-  return hasFreshFix(tracking, now) ? tracking.insideSince : null;
+  return isFresh(fix, now) ? tracking.insideSince : null;
 }

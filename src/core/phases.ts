@@ -1,10 +1,7 @@
 import type { Phase, RunningState, RunningTrip } from './model';
 import { STEP_BACK_MARGIN } from './thresholds';
 
-interface Boundaries {
-  readyAt: number;
-  leaveAt: number;
-}
+export type Boundaries = Pick<RunningTrip, 'readyAt' | 'leaveAt'>;
 
 export const isWellAhead = (instant: number, now: number) =>
   instant - now >= STEP_BACK_MARGIN;

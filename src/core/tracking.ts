@@ -35,7 +35,7 @@ export const trackingFor = (
 /** A fix from the future, after the clock was set back, is as doubtful as an old one. */
 export const ageOf = (fix: Fix, now: number) => Math.abs(now - fix.at);
 
-export const hasFreshFix = ({ fix }: Tracking, now: number) =>
+export const isFresh = (fix: Fix | null, now: number) =>
   fix !== null && ageOf(fix, now) <= FRESH_FIX_AGE;
 
 export const bestOrigin = ({ fix, askedFrom }: Tracking): GeoPoint =>

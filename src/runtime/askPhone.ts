@@ -3,7 +3,7 @@ import { isPossibleFix } from '../core/geo';
 import { parkBy } from '../core/leaveTime';
 import type { Fix, FixAccuracy, GeoPoint, MapsFailure } from '../core/model';
 import { FIX_TIMEOUT, FRESH_FIX_AGE, MAPS_TIMEOUT } from '../core/thresholds';
-import { ageOf } from '../core/tracking';
+import { isFresh } from '../core/tracking';
 import {
   isPossibleDrive,
   type TrafficKind,
@@ -31,9 +31,7 @@ export async function askPosition(
       timeoutMs: FIX_TIMEOUT,
     });
     const fix = await withinTime(clock, FIX_TIMEOUT, asking);
-    return isPossibleFix(fix) && ageOf(fix, clock.now()) <= FRESH_FIX_AGE
-      ? fix
-      : null;
+    return isPossibleFix(fix) && isFresh(fix, clock.now()) ? fix : null;
   } catch {
     return null;
   }

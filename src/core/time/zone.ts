@@ -61,7 +61,7 @@ function offsetAtStartOf(memo: ZoneMemo, utcDay: number): number {
 }
 
 /** Date's own getters are no use: Hermes keeps the zone that it started in. */
-function offsetAt(instant: number, timeZone: string): number {
+export function offsetAt(instant: number, timeZone: string): number {
   const memo = memoFor(timeZone);
   const utcDay = Math.floor(instant / DAY);
   const offset = offsetAtStartOf(memo, utcDay);

@@ -1,4 +1,4 @@
-import { bestOrigin, hasFreshFix } from '../../core/tracking';
+import { bestOrigin, isFresh } from '../../core/tracking';
 import { destinationOf, trafficQuestionOf } from '../../core/trip';
 import { accuracyFor, recalculationDueAt } from '../../core/wants';
 import { askPosition, askTraffic } from '../askPhone';
@@ -19,7 +19,7 @@ export function keepRecalculating(hub: Hub) {
     };
 
     let running = stillRunning();
-    if (running && !hasFreshFix(running.tracking, hub.now())) {
+    if (running && !isFresh(running.tracking.fix, hub.now())) {
       const fix = await askPosition(
         hub.phone,
         accuracyFor(running.trip, hub.now()),
@@ -31,7 +31,7 @@ export function keepRecalculating(hub: Hub) {
 
     const { trip, tracking } = running;
     const origin = bestOrigin(tracking);
-    const isPlaced = hasFreshFix(tracking, hub.now());
+    const isPlaced = isFresh(tracking.fix, hub.now());
     // Before leaving, the last known place is a fair guess. On the way it is surely wrong.
     const { answers, failure } =
       isPlaced || trip.state !== 'onMyWay'

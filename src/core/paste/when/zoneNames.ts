@@ -1,5 +1,5 @@
-import { wallTimeAt } from '../../time/zone';
-import { DAY, HOUR, MINUTE } from '../../time/units';
+import { offsetAt } from '../../time/zone';
+import { DAY, HOUR } from '../../time/units';
 import { anyOf, forEachMatch } from '../text/patterns';
 
 /** Hours ahead of UTC outside daylight saving. Some names have several uses. */
@@ -97,11 +97,8 @@ export function declaredZones(text: string): string[] {
   return [...zones];
 }
 
-function hoursAhead(instant: number, timeZone: string): number {
-  const { year, month, day, hour, minute } = wallTimeAt(instant, timeZone);
-  const wall = Date.UTC(year, month - 1, day, hour, minute);
-  return (wall - Math.floor(instant / MINUTE) * MINUTE) / HOUR;
-}
+const hoursAhead = (instant: number, timeZone: string) =>
+  offsetAt(instant, timeZone) / HOUR;
 
 function hoursOfIanaName(name: string, instant: number): number | null {
   try {
