@@ -176,3 +176,12 @@ test('setting the clock back a little sets the alert again without waiting for M
   await app.settle();
   expect(app.look).toMatchObject({ state: 'leave', leaveAlertAt: 60 });
 });
+
+test('a relaunch sets each alert and updates the activity once', async () => {
+  const app = await saved({ at: 1, app: 'kill' });
+  app.calls.length = 0;
+  await app.steps({ at: 2, app: 'open' });
+  expect(app.calls.filter(call => /schedule|update/.test(call)).sort()).toEqual(
+    ['alerts.schedule', 'alerts.schedule', 'liveActivity.update'],
+  );
+});

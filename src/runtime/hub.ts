@@ -63,7 +63,7 @@ export class Hub {
     return () => this.listeners.delete(listener);
   }
 
-  /** Calls `react` now, and whenever `select` gives another value. */
+  /** Calls `react` whenever `select` gives another value. */
   follow(select: () => unknown, react: () => unknown) {
     let seen = select();
     this.subscribe(() => {
@@ -72,7 +72,6 @@ export class Hub {
       seen = value;
       react();
     });
-    react();
   }
 
   // A listener may dispatch; the next round covers that, so no listener re-enters itself.

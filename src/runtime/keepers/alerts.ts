@@ -82,7 +82,8 @@ export function keepAlerts(hub: Hub, storeRecords: () => Promise<void>): Lane {
   hub.follow(() => hub.conditions.regional, lane.serve);
   // A clock that is set back puts rung alerts ahead again, even if the trip is unchanged.
   hub.phone.regional.onChange(lane.serve);
-  // iOS may drop what it was given while notifications were off.
-  hub.follow(() => hub.state.grants?.notifications, lane.recheck);
+  // iOS may drop what it was given while notifications were off. Learning that they are on is no change.
+  hub.follow(() => hub.state.grants?.notifications ?? 'granted', lane.recheck);
+  void lane.serve();
   return lane;
 }

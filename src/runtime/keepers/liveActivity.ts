@@ -83,5 +83,6 @@ export function keepLiveActivity(hub: Hub): Lane {
     () => hub.state.isForeground,
     () => hub.trip && hub.state.isForeground && lane.recheck(),
   );
+  void lane.serve();
   return lane;
 }

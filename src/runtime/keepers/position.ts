@@ -24,6 +24,7 @@ export function keepWatch(hub: Hub) {
     },
   });
   hub.follow(wanted, lane.serve);
+  void lane.serve();
 }
 
 export function keepRelaunchOnMove(hub: Hub) {
@@ -43,4 +44,5 @@ export function keepRelaunchOnMove(hub: Hub) {
     },
   });
   hub.follow(wanted, lane.serve);
+  void lane.serve();
 }

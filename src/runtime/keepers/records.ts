@@ -74,6 +74,7 @@ export function keepRecords(hub: Hub, { records, damaged }: Loaded) {
   hub.follow(() => hub.state.history, lane.serve);
   hub.follow(() => hub.state.alerts, lane.serve);
   hub.follow(() => hub.state.settings, lane.serve);
+  void lane.serve();
 
   return {
     serve: lane.serve,

@@ -31,4 +31,5 @@ export function keepWakeUp(hub: Hub) {
   };
   regional.onChange(rearm);
   hub.follow(() => hub.state.isForeground, rearm);
+  arm();
 }
