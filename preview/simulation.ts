@@ -1,5 +1,5 @@
 import { StandInPhone } from '../src/api/standin';
-import { startApp } from '../src/features/start';
+import { startApp } from '../src/startApp';
 import type { Runtime } from '../src/runtime';
 
 const STEP_MS = 100;

@@ -112,16 +112,16 @@ test.each([
   [{ isLocationPrecise: false }, /Precise Location is off/],
 ])(
   '%j shows a notice that leads to the settings, and goes when mended',
-  async (grants, text) => {
+  async (permissionStatus, text) => {
     const app = await shown(SAVE);
-    const before = app.phone.permissions.grants;
-    await app.after(() => app.phone.permissions.set(grants));
+    const before = app.phone.permissions.permissionStatus;
+    await app.after(() => app.phone.permissions.set(permissionStatus));
     expectText(text);
     await app.press('Open Settings');
     expect(app.phone.permissions.timesSettingsOpened).toBe(1);
 
     await app.live({ at: 1, app: 'background' });
-    app.phone.permissions.grants = before;
+    app.phone.permissions.permissionStatus = before;
     await app.live({ at: 2, app: 'open' });
     expectNoText(text);
   },

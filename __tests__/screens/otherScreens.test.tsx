@@ -85,8 +85,8 @@ describe('settings', () => {
     const app = await shown();
     await app.press('Settings');
     await app.live({ at: 1, app: 'background' });
-    app.phone.permissions.grants = {
-      ...app.phone.permissions.grants,
+    app.phone.permissions.permissionStatus = {
+      ...app.phone.permissions.permissionStatus,
       notifications: 'denied',
     };
     await app.live({ at: 2, app: 'open' });
@@ -103,7 +103,7 @@ describe('settings', () => {
     );
     await app.press('Settings');
     await app.press('Ask for permission');
-    expect(app.seen.grants).toMatchObject({
+    expect(app.seen.permissionStatus).toMatchObject({
       location: 'always',
       notifications: 'granted',
     });

@@ -1,5 +1,5 @@
 import type { AppMode } from '../../src/api/standin';
-import type { Grants, PermissionStep } from '../../src/core/model';
+import type { PermissionStatus, PermissionStep } from '../../src/core/model';
 import {
   Buttons,
   Fieldset,
@@ -16,14 +16,14 @@ const PROMPTS: [PermissionStep, string][] = [
 
 export function PermissionSection({ simulation }: SectionProps) {
   const { permissions } = simulation.phone;
-  const { grants, allows } = permissions;
-  const set = (changes: Partial<Grants>) =>
+  const { permissionStatus, allows } = permissions;
+  const set = (changes: Partial<PermissionStatus>) =>
     simulation.act(() => permissions.set(changes));
   return (
     <Fieldset title="Permissions">
       <Select
         label="Location"
-        value={grants.location}
+        value={permissionStatus.location}
         options={[
           ['notAsked', 'Not asked'],
           ['denied', 'Denied'],
@@ -34,12 +34,12 @@ export function PermissionSection({ simulation }: SectionProps) {
       />
       <Toggle
         label="Precise"
-        isOn={grants.isLocationPrecise}
+        isOn={permissionStatus.isLocationPrecise}
         onChange={isLocationPrecise => set({ isLocationPrecise })}
       />
       <Select
         label="Notifications"
-        value={grants.notifications}
+        value={permissionStatus.notifications}
         options={[
           ['notAsked', 'Not asked'],
           ['denied', 'Denied'],
@@ -49,7 +49,7 @@ export function PermissionSection({ simulation }: SectionProps) {
       />
       <Toggle
         label="Time-sensitive"
-        isOn={grants.isTimeSensitiveOn}
+        isOn={permissionStatus.isTimeSensitiveOn}
         onChange={isTimeSensitiveOn => set({ isTimeSensitiveOn })}
       />
       <p>When asked, allow:</p>

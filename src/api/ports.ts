@@ -5,18 +5,18 @@ import type {
   FixAccuracy,
   FoundPlace,
   GeoPoint,
-  Grants,
+  PermissionStatus,
   MapsFailure,
   PermissionStep,
   Regional,
 } from '../core/model';
 
-export type Stop = () => void;
+export type Unsubscribe = () => void;
 
 export interface Clock {
   now(): number;
   /** Timers do not run while iOS suspends the app; overdue ones run on waking. */
-  after(ms: number, run: () => void): Stop;
+  after(ms: number, run: () => void): Unsubscribe;
 }
 
 export class MapsError extends Error {
@@ -74,7 +74,7 @@ export interface LiveActivity {
 
 export interface Positioning {
   /** One watch at a time. It keeps the app running in the background. */
-  watch(accuracy: FixAccuracy, onFix: (fix: Fix) => void): Stop;
+  watch(accuracy: FixAccuracy, onFix: (fix: Fix) => void): Unsubscribe;
   currentFix(wanted: {
     accuracy: FixAccuracy;
     maxAgeMs: number;
@@ -84,25 +84,25 @@ export interface Positioning {
   setRelaunchOnMove(isOn: boolean): Promise<void>;
 }
 
-export interface PermissionDesk {
-  read(): Promise<Grants>;
+export interface Permissions {
+  read(): Promise<PermissionStatus>;
   /** Resolves once the user has answered, or iOS has shown no prompt. */
   request(step: PermissionStep): Promise<void>;
   /** iOS reports location changes only, so reread on every foreground too. */
-  onChange(listener: () => void): Stop;
+  onChange(listener: () => void): Unsubscribe;
   openSystemSettings(): Promise<void>;
 }
 
 export interface Lifecycle {
   isForeground(): boolean;
   /** Called on entering the background, and each time the app becomes active. */
-  onChange(listener: (isForeground: boolean) => void): Stop;
+  onChange(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
 export interface RegionalSettings {
   read(): Regional;
   /** Called when the zone, the locale, the 12/24-hour choice or the clock is changed. */
-  onChange(listener: () => void): Stop;
+  onChange(listener: () => void): Unsubscribe;
 }
 
 export interface KeyValueStorage {
@@ -133,7 +133,7 @@ export type VoiceReply =
 
 export interface VoiceAssistant {
   /** Requests wait on the phone until this is called. */
-  serve(answer: (request: VoiceRequest) => Promise<VoiceReply>): Stop;
+  serve(answer: (request: VoiceRequest) => Promise<VoiceReply>): Unsubscribe;
 }
 
 /** Everything that the app asks of the phone. */
@@ -143,7 +143,7 @@ export interface Phone {
   alerts: AlertScheduler;
   liveActivity: LiveActivity;
   positioning: Positioning;
-  permissions: PermissionDesk;
+  permissions: Permissions;
   lifecycle: Lifecycle;
   regional: RegionalSettings;
   storage: KeyValueStorage;

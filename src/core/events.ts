@@ -1,7 +1,7 @@
 import type {
   Fix,
   GeoPoint,
-  Grants,
+  PermissionStatus,
   MapsFailure,
   ScheduledAlert,
   Settings,
@@ -41,7 +41,7 @@ export type PlannerEvent =
     }
   | { type: 'ended'; as: 'arrived' | 'cancelled' }
   | { type: 'foregroundChanged'; isForeground: boolean }
-  | { type: 'grantsRead'; grants: Grants }
+  | { type: 'permissionsRead'; permissionStatus: PermissionStatus }
   | { type: 'alertsAccepted'; alerts: readonly ScheduledAlert[] }
   | { type: 'historyEntryDeleted'; id: string }
   | { type: 'historyCleared' }

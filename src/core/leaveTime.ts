@@ -50,7 +50,7 @@ export function suggestedBuffer(
 ): number | null {
   const suggestion = Math.min(
     Math.ceil(driveSec / (60 * DRIVE_PER_BUFFER)),
-    MINUTE_LIMITS.bufferMin.most,
+    MINUTE_LIMITS.bufferMin.max,
   );
   return bufferMin < suggestion ? suggestion : null;
 }

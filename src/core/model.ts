@@ -18,7 +18,7 @@ export interface Fix extends GeoPoint {
 const PHASES = ['relax', 'getReady', 'leave'] as const;
 export const RUNNING_STATES = [...PHASES, 'onMyWay'] as const;
 export const ENDINGS = ['arrived', 'cancelled', 'expired'] as const;
-export const STARTING_WAYS = [
+export const CREATED_VIA = [
   'form',
   'voice',
   'returnHere',
@@ -33,7 +33,7 @@ export const MAPS_APPS = ['apple', 'google', 'waze', 'osmand'] as const;
 export type Phase = (typeof PHASES)[number];
 export type RunningState = (typeof RUNNING_STATES)[number];
 export type Ending = (typeof ENDINGS)[number];
-export type CreatedVia = (typeof STARTING_WAYS)[number];
+export type CreatedVia = (typeof CREATED_VIA)[number];
 export type DriveSource = (typeof DRIVE_SOURCES)[number];
 export type AlertKind = (typeof ALERT_KINDS)[number];
 export type MapsApp = (typeof MAPS_APPS)[number];
@@ -114,7 +114,7 @@ export type MapsFailure = 'offline' | 'throttled' | 'noRoute' | 'timeout';
 
 export type LocationAccess = 'notAsked' | 'denied' | 'whileInUse' | 'always';
 
-export interface Grants {
+export interface PermissionStatus {
   location: LocationAccess;
   isLocationPrecise: boolean;
   notifications: 'notAsked' | 'denied' | 'granted';

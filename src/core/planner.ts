@@ -73,8 +73,8 @@ function apply(
           : running;
       return { ...state, isForeground, running: opened };
     }
-    case 'grantsRead':
-      return { ...state, grants: event.grants };
+    case 'permissionsRead':
+      return { ...state, permissionStatus: event.permissionStatus };
     case 'alertsAccepted':
       return { ...state, alerts: event.alerts };
     case 'historyEntryDeleted':

@@ -1,6 +1,6 @@
 import type {
   EndedTrip,
-  Grants,
+  PermissionStatus,
   RunningTrip,
   ScheduledAlert,
   Settings,
@@ -24,7 +24,7 @@ export interface PlannerState extends Omit<Records, 'trip'> {
   running: Running | null;
   isForeground: boolean;
   /** Null until the phone has said. */
-  grants: Grants | null;
+  permissionStatus: PermissionStatus | null;
 }
 
 export const EMPTY_RECORDS: Records = {
@@ -40,7 +40,7 @@ export const EMPTY_RECORDS: Records = {
 };
 
 export function withRecords(
-  phone: Pick<PlannerState, 'isForeground' | 'grants'>,
+  phone: Pick<PlannerState, 'isForeground' | 'permissionStatus'>,
   { trip, ...records }: Records,
 ): PlannerState {
   // History is written first, so a trip found in both had already ended.

@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE, SECOND } from './time/units';
 
 export const MINUTE_LIMITS = {
-  bufferMin: { least: 0, most: 120 },
-  warningMin: { least: 1, most: 120 },
-  manualDriveMin: { least: 1, most: 600 },
+  bufferMin: { min: 0, max: 120 },
+  warningMin: { min: 1, max: 120 },
+  manualDriveMin: { min: 1, max: 600 },
 } as const;
 export const FURTHEST_DEADLINE = 7 * DAY;
 export const HISTORY_LENGTH = 100;

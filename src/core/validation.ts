@@ -14,10 +14,10 @@ export interface TripDraft {
   manualDriveMin?: number;
 }
 
-export type DeadlineFault = 'missing' | 'past' | 'tooFar';
+export type DeadlineError = 'missing' | 'past' | 'tooFar';
 
-export type DraftFaults = Partial<
-  { destination: 'missing'; deadline: DeadlineFault } & Record<
+export type DraftErrors = Partial<
+  { destination: 'missing'; deadline: DeadlineError } & Record<
     MinutesField,
     'outOfRange'
   >
@@ -38,29 +38,29 @@ export function parseMinutes(text: string): number {
 }
 
 export function areMinutesValid(field: MinutesField, minutes: number): boolean {
-  const { least, most } = MINUTE_LIMITS[field];
-  return Number.isInteger(minutes) && minutes >= least && minutes <= most;
+  const { min, max } = MINUTE_LIMITS[field];
+  return Number.isInteger(minutes) && minutes >= min && minutes <= max;
 }
 
-export function deadlineFault(
+export function validateDeadline(
   deadline: number | null,
   now: number,
-): DeadlineFault | null {
+): DeadlineError | null {
   if (deadline === null || Number.isNaN(deadline)) return 'missing';
   if (deadline <= now) return 'past';
   return deadline - now > FURTHEST_DEADLINE ? 'tooFar' : null;
 }
 
-export function draftFaults(draft: TripDraft, now: number): DraftFaults {
-  const faults: DraftFaults = {};
+export function validateDraft(draft: TripDraft, now: number): DraftErrors {
+  const errors: DraftErrors = {};
   if (!draft.destination || !isOnEarth(draft.destination))
-    faults.destination = 'missing';
-  const deadline = deadlineFault(draft.deadline, now);
-  if (deadline) faults.deadline = deadline;
+    errors.destination = 'missing';
+  const deadline = validateDeadline(draft.deadline, now);
+  if (deadline) errors.deadline = deadline;
   for (const field of Object.keys(MINUTE_LIMITS) as MinutesField[]) {
     const minutes = draft[field];
     if (minutes !== undefined && !areMinutesValid(field, minutes))
-      faults[field] = 'outOfRange';
+      errors[field] = 'outOfRange';
   }
-  return faults;
+  return errors;
 }

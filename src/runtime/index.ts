@@ -1,19 +1,24 @@
-import type { Phone, Stop } from '../api/ports';
-import type { EndedTrip, Grants, RunningTrip, Settings } from '../core/model';
+import type { Phone, Unsubscribe } from '../api/ports';
+import type {
+  EndedTrip,
+  PermissionStatus,
+  RunningTrip,
+  Settings,
+} from '../core/model';
 import type { RecalculationFailure } from '../core/tracking';
 import { type Commands, createCommands } from './commands';
-import { type Conditions, Hub } from './hub';
-import { keepPhoneSettings } from './keepers/phoneSettings';
+import { type RuntimeStatus, RuntimeStore } from './runtimeStore';
+import { syncPhoneSettings } from './sync/phoneSettings';
 import { launch } from './launch';
-import { hasSameFields } from './sameFields';
+import { shallowEqual } from './shallowEqual';
 
 /** What the screens and Siri may know. It leaves out the fixes, which come every second. */
-export interface Snapshot extends Conditions {
+export interface Snapshot extends RuntimeStatus {
   trip: RunningTrip | null;
   trafficFailure: RecalculationFailure | null;
   history: readonly EndedTrip[];
   settings: Settings;
-  grants: Grants | null;
+  permissionStatus: PermissionStatus | null;
   isForeground: boolean;
 }
 
@@ -21,32 +26,32 @@ export interface Runtime {
   commands: Commands;
   now(): number;
   snapshot(): Snapshot;
-  subscribe(listener: (snapshot: Snapshot) => void): Stop;
+  subscribe(listener: (snapshot: Snapshot) => void): Unsubscribe;
 }
 
-const snapshotOf = ({ state, conditions }: Hub): Snapshot => ({
+const snapshotOf = ({ state, status }: RuntimeStore): Snapshot => ({
   trip: state.running?.trip ?? null,
   trafficFailure: state.running?.tracking.failure ?? null,
   history: state.history,
   settings: state.settings,
-  grants: state.grants,
+  permissionStatus: state.permissionStatus,
   isForeground: state.isForeground,
-  ...conditions,
+  ...status,
 });
 
 /** Starts outside React, since Siri and a long move launch the app with no window. */
 export function startRuntime(phone: Phone): Runtime {
-  const hub = new Hub(phone);
-  const grantsLane = keepPhoneSettings(hub);
+  const store = new RuntimeStore(phone);
+  const permissionsSync = syncPhoneSettings(store);
   return {
-    commands: createCommands(hub, launch(hub), grantsLane),
-    now: () => hub.now(),
-    snapshot: () => snapshotOf(hub),
+    commands: createCommands(store, launch(store), permissionsSync),
+    now: () => store.now(),
+    snapshot: () => snapshotOf(store),
     subscribe(listener) {
-      let told = snapshotOf(hub);
-      return hub.subscribe(() => {
-        const snapshot = snapshotOf(hub);
-        if (hasSameFields(snapshot, told)) return;
+      let told = snapshotOf(store);
+      return store.subscribe(() => {
+        const snapshot = snapshotOf(store);
+        if (shallowEqual(snapshot, told)) return;
         told = snapshot;
         listener(snapshot);
       });

@@ -1,59 +1,59 @@
-import type { Hub } from './hub';
-import { keepAlerts } from './keepers/alerts';
-import { keepLiveActivity } from './keepers/liveActivity';
-import { keepRelaunchOnMove, keepWatch } from './keepers/position';
-import { keepRecalculating } from './keepers/recalculation';
-import { keepRecords } from './keepers/records';
-import { keepWakeUp } from './keepers/wakeUp';
-import { createLane } from './lane';
+import type { RuntimeStore } from './runtimeStore';
+import { syncAlerts } from './sync/alerts';
+import { syncLiveActivity } from './sync/liveActivity';
+import { syncRelaunchOnMove, syncWatch } from './sync/position';
+import { syncRecalculation } from './sync/recalculation';
+import { syncRecords } from './sync/records';
+import { syncWakeUp } from './sync/wakeUp';
+import { createReconciler } from './reconciler';
 import { type Loaded, loadRecords } from './storage/load';
 
-function startKeepers(hub: Hub, loaded: Loaded) {
-  hub.dispatch({ type: 'restored', records: loaded.records });
-  const records = keepRecords(hub, loaded);
-  const alerts = keepAlerts(hub, records.serve);
-  const liveActivity = keepLiveActivity(hub);
-  keepWatch(hub);
-  keepRelaunchOnMove(hub);
-  keepRecalculating(hub);
-  keepWakeUp(hub);
+function startSyncs(store: RuntimeStore, loaded: Loaded) {
+  store.dispatch({ type: 'restored', records: loaded.records });
+  const records = syncRecords(store, loaded);
+  const alerts = syncAlerts(store, records.run);
+  const liveActivity = syncLiveActivity(store);
+  syncWatch(store);
+  syncRelaunchOnMove(store);
+  syncRecalculation(store);
+  syncWakeUp(store);
   return { records, alerts, liveActivity };
 }
 
-export type Keepers = ReturnType<typeof startKeepers>;
+export type Syncs = ReturnType<typeof startSyncs>;
 
 /**
  * Loads the records, retrying until it can, and only then touches the phone:
  * what is scheduled there may belong to a trip that has not been read yet.
- * Returns a function that gives the keepers, or null if loading still fails.
+ * Returns a function that gives the syncs, or null if loading still fails.
  */
-export function launch(hub: Hub): () => Promise<Keepers | null> {
-  const { clock, storage, lifecycle } = hub.phone;
-  let keepers: Keepers | null = null;
+export function launch(store: RuntimeStore): () => Promise<Syncs | null> {
+  const { clock, storage, lifecycle } = store.phone;
+  let syncs: Syncs | null = null;
 
-  const lane = createLane(clock, {
+  const reconciler = createReconciler(clock, {
     async reconcile(guard) {
-      if (keepers) return;
+      if (syncs) return;
       const loaded = await guard(loadRecords(storage)).catch(
         (error: unknown) => {
-          hub.report('storageStatus', 'unreadable');
+          store.report('storageStatus', 'unreadable');
           throw error;
         },
       );
       if (loaded.isFromNewerVersion)
-        return hub.report('storageStatus', 'fromNewerVersion');
-      hub.report('hasDamagedRecords', loaded.damaged.size > 0);
-      keepers = startKeepers(hub, loaded);
-      hub.report('storageStatus', 'ready');
+        return store.report('storageStatus', 'fromNewerVersion');
+      store.report('hasDamagedRecords', loaded.damaged.size > 0);
+      syncs = startSyncs(store, loaded);
+      store.report('storageStatus', 'ready');
     },
   });
 
-  const firstTry = lane.serve();
-  lifecycle.onChange(lane.serve);
+  const firstTry = reconciler.run();
+  lifecycle.onChange(reconciler.run);
   return async () => {
-    await (hub.conditions.storageStatus === 'loading'
+    await (store.status.storageStatus === 'loading'
       ? firstTry
-      : lane.serve());
-    return keepers;
+      : reconciler.run());
+    return syncs;
   };
 }

@@ -15,7 +15,10 @@ export interface ReleaseBundle {
   bytecodeBytes: number;
 }
 
-export function buildReleaseBundle(root: string, outDir: string): ReleaseBundle {
+export function buildReleaseBundle(
+  root: string,
+  outDir: string,
+): ReleaseBundle {
   const script = join(outDir, 'main.jsbundle');
   const sourceMap = `${script}.map`;
   const bytecode = join(outDir, 'main.hbc');
@@ -32,14 +35,24 @@ export function buildReleaseBundle(root: string, outDir: string): ReleaseBundle 
   const host = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
   execFileSync(
     join(root, 'node_modules/hermes-compiler/hermesc', host, 'hermesc'),
-    ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecode, script],
+    [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-output-source-map',
+      '-out',
+      bytecode,
+      script,
+    ],
   );
   // Metro writes an index map, with a section for each module.
   const { sections } = JSON.parse(readFileSync(sourceMap, 'utf8')) as {
     sections: { map: { sources: string[] } }[];
   };
   return {
-    sources: sections.flatMap(({ map }) => map.sources).map(source => relative(root, source)),
+    sources: sections
+      .flatMap(({ map }) => map.sources)
+      .map(source => relative(root, source)),
     bytecodeBytes: statSync(bytecode).size,
   };
 }

@@ -19,8 +19,14 @@ function report(subject: string, problems: string[]) {
 
 try {
   report('Targets and the embedded extension', targetProblems(root));
-  report('Build settings, plists, entitlements and icon', settingProblems(root));
-  report('Codegen and the shim', shimProblems(generateBridgeSources(root, outDir)));
+  report(
+    'Build settings, plists, entitlements and icon',
+    settingProblems(root),
+  );
+  report(
+    'Codegen and the shim',
+    shimProblems(generateBridgeSources(root, outDir)),
+  );
   const bundle = buildReleaseBundle(root, outDir);
   const megabytes = (bundle.bytecodeBytes / 1e6).toFixed(2);
   report(`Release bundle: ${megabytes} MB of bytecode`, bundleProblems(bundle));

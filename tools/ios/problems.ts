@@ -1,6 +1,6 @@
-/** The messages of the conditions that do not hold. */
-export const unmet = (...conditions: [holds: boolean, message: string][]) =>
-  conditions.filter(([holds]) => !holds).map(([, message]) => message);
+/** The messages of the status that do not hold. */
+export const unmet = (...status: [holds: boolean, message: string][]) =>
+  status.filter(([holds]) => !holds).map(([, message]) => message);
 
 export const missingFrom = (found: string[], wanted: string[]) =>
   wanted.filter(each => !found.includes(each));

@@ -6,7 +6,8 @@ import { configurationsOf, openXcodeProject } from './xcodeProject';
 
 type Values = Record<string, unknown>;
 
-const isSentence = (value: unknown) => typeof value === 'string' && value.length > 20;
+const isSentence = (value: unknown) =>
+  typeof value === 'string' && value.length > 20;
 
 /** A wanted value is exact, a test, or undefined for a key that must be absent. */
 function differences(name: string, actual: object | null, wanted: Values) {
@@ -14,7 +15,8 @@ function differences(name: string, actual: object | null, wanted: Values) {
     // Through JSON, to compare plain values whatever the parser returns.
     const json = JSON.stringify((actual as Values | null)?.[key]);
     const value: unknown = json && JSON.parse(json);
-    const holds = typeof want === 'function' ? want(value) : isDeepStrictEqual(value, want);
+    const holds =
+      typeof want === 'function' ? want(value) : isDeepStrictEqual(value, want);
     return holds ? [] : [`${name}: ${key} is ${json ?? 'missing'}`];
   });
 }
@@ -64,7 +66,11 @@ function iconProblems(root: string) {
   const png = readFileSync(
     join(root, 'ios/LeaveTime/Images.xcassets/AppIcon.appiconset/AppIcon.png'),
   );
-  const [width, height, colourType] = [png.readUInt32BE(16), png.readUInt32BE(20), png[25]];
+  const [width, height, colourType] = [
+    png.readUInt32BE(16),
+    png.readUInt32BE(20),
+    png[25],
+  ];
   const RGB = 2;
   return unmet(
     [width === 1024 && height === 1024, 'The icon is not 1024 by 1024'],
@@ -85,12 +91,20 @@ export function settingProblems(root: string) {
       }),
     ]),
     ...configurationsOf(app).flatMap(each => [
-      ...differences('App', each.props.buildSettings, targetSettings('$(APP_BUNDLE_ID)')),
+      ...differences(
+        'App',
+        each.props.buildSettings,
+        targetSettings('$(APP_BUNDLE_ID)'),
+      ),
       ...differences('App Info.plist', each.getInfoPlist(), appInfo(fonts)),
       ...differences('Entitlements', each.getEntitlements(), APP_ENTITLEMENTS),
     ]),
     ...configurationsOf(widget).flatMap(each => [
-      ...differences('Widget', each.props.buildSettings, targetSettings('$(APP_BUNDLE_ID).TripWidget')),
+      ...differences(
+        'Widget',
+        each.props.buildSettings,
+        targetSettings('$(APP_BUNDLE_ID).TripWidget'),
+      ),
       ...differences('Widget Info.plist', each.getInfoPlist(), WIDGET_INFO),
     ]),
     ...iconProblems(root),

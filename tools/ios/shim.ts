@@ -12,7 +12,10 @@ export interface BridgeSources {
   swift: string;
 }
 
-export function generateBridgeSources(root: string, outDir: string): BridgeSources {
+export function generateBridgeSources(
+  root: string,
+  outDir: string,
+): BridgeSources {
   runReactNative(root, ['codegen', '--platform=ios', `--outputPath=${outDir}`]);
   const generated = join(outDir, 'build/generated/ios/ReactCodegen');
   const bridge = join(root, 'ios/LeaveTime/Bridge');
@@ -31,19 +34,31 @@ const capturesOf = (pattern: RegExp, text: string) =>
 /** With types, since a double read as an object crashes only at run time. */
 const signaturesIn = (source: string) =>
   capturesOf(/^- (\([^;{]+)/gm, source).map(signature =>
-    signature.replace(/\s+/g, ' ').replace(/ ?\* ?/g, '*').trim(),
+    signature
+      .replace(/\s+/g, ' ')
+      .replace(/ ?\* ?/g, '*')
+      .trim(),
   );
 
 /** The selectors that the shim sends to Swift. */
 function selectorsSentBy(shim: string) {
   const withoutBlocks = shim.replace(/\^\{[^}]*\}/g, '');
-  return capturesOf(/\[LTPhoneServices(?:\.shared)? ([^\]]+)\]/g, withoutBlocks).map(
-    message => message.match(/\w+:/g)?.join('') ?? message,
-  );
+  return capturesOf(
+    /\[LTPhoneServices(?:\.shared)? ([^\]]+)\]/g,
+    withoutBlocks,
+  ).map(message => message.match(/\w+:/g)?.join('') ?? message);
 }
 
-export function shimProblems({ protocol, providers, shim, swift }: BridgeSources) {
-  const [spec = ''] = capturesOf(/@protocol NativePhoneSpec(.*?)@end/gs, protocol);
+export function shimProblems({
+  protocol,
+  providers,
+  shim,
+  swift,
+}: BridgeSources) {
+  const [spec = ''] = capturesOf(
+    /@protocol NativePhoneSpec(.*?)@end/gs,
+    protocol,
+  );
   const [className] = capturesOf(/@implementation (\w+)/g, shim);
   const [moduleName] = capturesOf(/moduleName\s*\{\s*return @"(\w+)"/g, shim);
   const exposed = capturesOf(/@objc\(([\w:]+)\)/g, swift);
@@ -56,7 +71,9 @@ export function shimProblems({ protocol, providers, shim, swift }: BridgeSources
         `codegenConfig does not map ${moduleName} to ${className}`,
       ],
     ),
-    ...missingFrom(signaturesIn(shim), wanted).map(method => `The shim lacks ${method}`),
+    ...missingFrom(signaturesIn(shim), wanted).map(
+      method => `The shim lacks ${method}`,
+    ),
     ...missingFrom(exposed, selectorsSentBy(shim)).map(
       selector => `Swift does not expose ${selector}`,
     ),

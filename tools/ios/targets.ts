@@ -1,4 +1,9 @@
-import { PBXCopyFilesBuildPhase, PBXFileReference, type PBXBuildFile, type PBXNativeTarget } from '@bacons/xcode';
+import {
+  PBXCopyFilesBuildPhase,
+  PBXFileReference,
+  type PBXBuildFile,
+  type PBXNativeTarget,
+} from '@bacons/xcode';
 import { readdirSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { missingFrom, unmet } from './problems';
@@ -15,7 +20,9 @@ function wantedFiles(root: string) {
       .filter(file => pattern.test(file))
       .map(file => join(folder, file));
   return {
-    appSources: ['ios/LeaveTime', 'ios/Shared', PORTABLE].flatMap(folder => filesIn(folder)),
+    appSources: ['ios/LeaveTime', 'ios/Shared', PORTABLE].flatMap(folder =>
+      filesIn(folder),
+    ),
     appResources: [
       'ios/LeaveTime/Images.xcassets',
       'ios/LeaveTime/PrivacyInfo.xcprivacy',
@@ -34,7 +41,9 @@ function embeddingProblems(app: PBXNativeTarget, widget: PBXNativeTarget) {
     phase =>
       PBXCopyFilesBuildPhase.is(phase) &&
       Number(phase.props.dstSubfolderSpec) === PLUG_INS_FOLDER &&
-      phase.props.files.some(file => file.props.fileRef === widget.props.productReference),
+      phase.props.files.some(
+        file => file.props.fileRef === widget.props.productReference,
+      ),
   );
   const bundleIndex = phases.findIndex(phase =>
     phase.getDisplayName().startsWith('Bundle React Native'),
@@ -42,7 +51,10 @@ function embeddingProblems(app: PBXNativeTarget, widget: PBXNativeTarget) {
   return unmet(
     [embedIndex >= 0, 'The app does not embed the widget extension'],
     // Any later, and Xcode reports a dependency cycle.
-    [embedIndex < bundleIndex, 'The extension is embedded after the script phases'],
+    [
+      embedIndex < bundleIndex,
+      'The extension is embedded after the script phases',
+    ],
     [
       app.getDependencyForTarget(widget) !== undefined,
       'The app does not depend on the widget extension',
@@ -61,14 +73,28 @@ export function targetProblems(root: string) {
       .map(reference => relative(root, reference.getRealPath()));
     return [
       ...missingFrom(paths, wantedPaths).map(path => `${name} lack ${path}`),
-      ...missingFrom(wantedPaths, paths).map(path => `${name} should not have ${path}`),
+      ...missingFrom(wantedPaths, paths).map(
+        path => `${name} should not have ${path}`,
+      ),
     ];
   }
 
   return [
-    ...compare('App sources', app.getSourcesBuildPhase().props.files, wanted.appSources),
-    ...compare('App resources', app.getResourcesBuildPhase().props.files, wanted.appResources),
-    ...compare('Widget sources', widget.getSourcesBuildPhase().props.files, wanted.widgetSources),
+    ...compare(
+      'App sources',
+      app.getSourcesBuildPhase().props.files,
+      wanted.appSources,
+    ),
+    ...compare(
+      'App resources',
+      app.getResourcesBuildPhase().props.files,
+      wanted.appResources,
+    ),
+    ...compare(
+      'Widget sources',
+      widget.getSourcesBuildPhase().props.files,
+      wanted.widgetSources,
+    ),
     ...embeddingProblems(app, widget),
   ];
 }

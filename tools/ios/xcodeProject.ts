@@ -12,7 +12,11 @@ export function openXcodeProject(root: string) {
     }
     return target;
   }
-  return { project, app: targetNamed('LeaveTime'), widget: targetNamed('TripWidget') };
+  return {
+    project,
+    app: targetNamed('LeaveTime'),
+    widget: targetNamed('TripWidget'),
+  };
 }
 
 export const configurationsOf = (

@@ -1,12 +1,12 @@
 import { minutesLate } from '../../src/core/leaveTime';
 import { isTrafficStale } from '../../src/core/tracking';
-import type { Rig } from '../rig';
+import type { Harness } from '../harness';
 
-export function lookAt(rig: Rig) {
-  const { alerts, liveActivity, positioning, clock } = rig.phone;
-  const { trip, trafficFailure, history } = rig.runtime.snapshot();
+export function lookAt(harness: Harness) {
+  const { alerts, liveActivity, positioning, clock } = harness.phone;
+  const { trip, trafficFailure, history } = harness.runtime.snapshot();
   const minuteOf = (instant: number | null = null) =>
-    instant === null ? null : rig.minuteAt(instant);
+    instant === null ? null : harness.minuteAt(instant);
   return {
     state: trip?.state ?? null,
     readyAt: minuteOf(trip?.readyAt),

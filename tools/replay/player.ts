@@ -2,7 +2,7 @@ import type { MapsMode } from '../../src/api/standin/maps';
 import { AIRPORT } from '../../src/api/standin/places';
 import { SECOND } from '../../src/core/time/units';
 import { destinationOf } from '../../src/core/trip';
-import { Rig } from '../rig';
+import { Harness } from '../harness';
 import { lookAt } from './look';
 
 interface TripFields {
@@ -42,7 +42,7 @@ const APP_MODES = {
 } as const;
 
 /** Acts out steps as the user and the world would. It holds no trip rule. */
-export class Player extends Rig {
+export class Player extends Harness {
   readonly requests: number[] = [];
   readonly looks: ReturnType<typeof lookAt>[] = [];
   private drive: number | undefined;
@@ -112,7 +112,8 @@ export class Player extends Rig {
   }
 
   private save({ deadline, buffer, warning, manualDrive }: TripFields) {
-    const isDenied = this.phone.permissions.grants.location === 'denied';
+    const isDenied =
+      this.phone.permissions.permissionStatus.location === 'denied';
     return this.runtime.commands.saveTrip({
       destination: AIRPORT,
       deadline: this.instantAt(deadline),

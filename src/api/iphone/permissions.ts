@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
-import type { PermissionDesk } from '../ports';
+import type { Permissions } from '../ports';
 import NativePhone from './specs/NativePhone';
 
-export const permissions: PermissionDesk = {
+export const permissions: Permissions = {
   read: () => NativePhone.readGrants(),
   request: step =>
     step === 'notifications'

@@ -1,7 +1,7 @@
 import { suggestedBuffer } from '../leaveTime';
 import { directionsUrl } from '../mapsApps';
 import { DAY } from '../time/units';
-import { draftFaults, parseMinutes } from '../validation';
+import { validateDraft, parseMinutes } from '../validation';
 
 const place = {
   name: 'Fish & Chips #1 =?\ud83d',
@@ -18,7 +18,7 @@ const draft = {
 };
 
 test('the limits themselves are allowed', () =>
-  expect(draftFaults(draft, 0)).toEqual({}));
+  expect(validateDraft(draft, 0)).toEqual({}));
 
 test.each([
   [{ destination: null }, 'missing'],
@@ -32,7 +32,7 @@ test.each([
   [{ warningMin: 121 }, 'outOfRange'],
   [{ manualDriveMin: 601 }, 'outOfRange'],
 ])('%j is refused', (change, fault) => {
-  expect(draftFaults({ ...draft, ...change }, 0)).toEqual({
+  expect(validateDraft({ ...draft, ...change }, 0)).toEqual({
     [Object.keys(change)[0]]: fault,
   });
 });

@@ -21,7 +21,7 @@ interface MinutesInputProps {
 }
 
 export function MinutesInput({ field, label, entry }: MinutesInputProps) {
-  const { least, most } = MINUTE_LIMITS[field];
+  const { min, max } = MINUTE_LIMITS[field];
   return (
     <TypedField
       label={label}
@@ -29,11 +29,9 @@ export function MinutesInput({ field, label, entry }: MinutesInputProps) {
       value={entry.text}
       onChangeText={entry.onChange}
       error={
-        entry.isFaulty
-          ? `Enter whole minutes from ${least} to ${most}`
-          : undefined
+        entry.isFaulty ? `Enter whole minutes from ${min} to ${max}` : undefined
       }
-      placeholder={`${least} to ${most}`}
+      placeholder={`${min} to ${max}`}
       inputMode="numeric"
       selectTextOnFocus
     />

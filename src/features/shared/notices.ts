@@ -1,4 +1,4 @@
-import { isLocationAllowed } from '../../core/wants';
+import { isLocationAllowed } from '../../core/schedule';
 import type { Snapshot } from '../../runtime';
 import type { GlyphName, TintName } from '../../theme';
 
@@ -75,11 +75,19 @@ export type NoticeId = keyof typeof NOTICES;
 
 type Facts = Pick<
   Snapshot,
-  'trip' | 'grants' | 'isAlertRefused' | 'isWriteFailing' | 'hasDamagedRecords'
+  | 'trip'
+  | 'permissionStatus'
+  | 'isAlertRefused'
+  | 'isWriteFailing'
+  | 'hasDamagedRecords'
 >;
 
-export function noticesFor({ trip, grants, ...faults }: Facts): NoticeId[] {
-  const forLocation = trip ? grants : null;
+export function noticesFor({
+  trip,
+  permissionStatus,
+  ...faults
+}: Facts): NoticeId[] {
+  const forLocation = trip ? permissionStatus : null;
   // On the way there are no alerts left to miss.
   const forAlerts = trip?.state === 'onMyWay' ? null : forLocation;
   const areAlertsOn = forAlerts?.notifications === 'granted';
@@ -87,7 +95,8 @@ export function noticesFor({ trip, grants, ...faults }: Facts): NoticeId[] {
   const applies: Record<NoticeId, boolean> = {
     notificationsDenied: forAlerts?.notifications === 'denied',
     notificationsNotAsked: forAlerts?.notifications === 'notAsked',
-    alertRefused: faults.isAlertRefused && (areAlertsOn || grants === null),
+    alertRefused:
+      faults.isAlertRefused && (areAlertsOn || permissionStatus === null),
     writeFailing: faults.isWriteFailing,
     damagedRecords: faults.hasDamagedRecords,
     timeSensitiveOff: areAlertsOn && !forAlerts.isTimeSensitiveOn,

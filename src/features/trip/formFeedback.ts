@@ -1,4 +1,4 @@
-import type { DraftFaults } from '../../core/validation';
+import type { DraftErrors } from '../../core/validation';
 import type { LastSave, SaveOutcome } from './hooks/useSaving';
 import type { DraftInHand } from './hooks/useTripDraft';
 import type { TripEntries } from './screens/TripForm.view';
@@ -22,13 +22,13 @@ export function problemText(
 }
 
 /** An error stays until its field is edited. */
-function standingFaults({ request }: DraftInHand, last: LastSave): DraftFaults {
+function standingFaults({ request }: DraftInHand, last: LastSave): DraftErrors {
   if (last?.outcome.kind !== 'invalid') return {};
-  const faults = { ...last.outcome.faults };
-  for (const field of Object.keys(faults) as (keyof DraftFaults)[]) {
-    if (!Object.is(request[field], last.request[field])) delete faults[field];
+  const errors = { ...last.outcome.errors };
+  for (const field of Object.keys(errors) as (keyof DraftErrors)[]) {
+    if (!Object.is(request[field], last.request[field])) delete errors[field];
   }
-  return faults;
+  return errors;
 }
 
 export function entriesFor(
@@ -38,7 +38,7 @@ export function entriesFor(
   isLocationDenied: boolean,
 ): TripEntries {
   const { request, texts, origin, destination, change } = draft;
-  const faults = standingFaults(draft, last);
+  const errors = standingFaults(draft, last);
   const lacksOrigin = last?.outcome.kind === 'noOrigin';
   const asksOrigin =
     isLocationDenied ||
@@ -51,7 +51,7 @@ export function entriesFor(
     destination: {
       ...destination,
       error:
-        faults.destination &&
+        errors.destination &&
         (destination.text
           ? 'Choose a place from the list'
           : 'Choose a destination'),
@@ -67,23 +67,23 @@ export function entriesFor(
         : undefined,
     deadline: {
       value: request.deadline,
-      fault: faults.deadline,
+      fault: errors.deadline,
       onChange: deadline => change({ deadline }),
     },
     buffer: {
       text: texts.buffer,
-      isFaulty: !!faults.bufferMin,
+      isFaulty: !!errors.bufferMin,
       onChange: buffer => change({ buffer }),
     },
     warning: {
       text: texts.warning,
-      isFaulty: !!faults.warningMin,
+      isFaulty: !!errors.warningMin,
       onChange: warning => change({ warning }),
     },
     manualDrive: asksManual
       ? {
           text: texts.manualDrive ?? '',
-          isFaulty: !!faults.manualDriveMin,
+          isFaulty: !!errors.manualDriveMin,
           onChange: draft.changeManualDrive,
         }
       : undefined,

@@ -1,7 +1,7 @@
 import type { VoiceReply, VoiceRequest } from '../../api/ports';
 import { SECOND } from '../../core/time/units';
-import { deadlineFault } from '../../core/validation';
-import { isLocationAllowed } from '../../core/wants';
+import { validateDeadline } from '../../core/validation';
+import { isLocationAllowed } from '../../core/schedule';
 import type { Runtime } from '../../runtime';
 import type { Unavailable } from '../../runtime/commands';
 import type { SaveResult } from '../../runtime/commands/save';
@@ -27,7 +27,7 @@ function wordSave(
         runtime.now(),
       );
     case 'invalid':
-      return speech.askDeadlineAgain(result.faults.deadline ?? 'missing');
+      return speech.askDeadlineAgain(result.errors.deadline ?? 'missing');
     case 'wouldReplace':
       return speech.askToReplace(result.running);
     case 'noOrigin':
@@ -49,13 +49,13 @@ async function startTrip(
 ): Promise<VoiceReply> {
   const { commands } = runtime;
   const terms = termsOf(runtime, replaceTripId);
-  const fault = deadlineFault(deadline, runtime.now());
+  const fault = validateDeadline(deadline, runtime.now());
   if (fault) return speech.askDeadlineAgain(fault);
   await commands.catchUp();
   // No use searching, or asking to replace a trip, when no trip can follow.
   const snapshot = runtime.snapshot();
   if (snapshot.storageStatus !== 'ready') return speech.NO_STORAGE;
-  if (!isLocationAllowed(snapshot.grants))
+  if (!isLocationAllowed(snapshot.permissionStatus))
     return speech.sayNoPosition(snapshot);
 
   const search = await commands.searchPlaces(place);

@@ -5,8 +5,8 @@ import { FURTHEST_DEADLINE } from '../../core/thresholds';
 import { DAY } from '../../core/time/units';
 import { momentText, spokenMinutes } from '../../core/time/wording';
 import type { RecalculationFailure } from '../../core/tracking';
-import type { DeadlineFault } from '../../core/validation';
-import { isLocationAllowed } from '../../core/wants';
+import type { DeadlineError } from '../../core/validation';
+import { isLocationAllowed } from '../../core/schedule';
 import type { Snapshot } from '../../runtime';
 
 export const say = (speech: string): VoiceReply => ({ kind: 'done', speech });
@@ -31,13 +31,13 @@ export const askPlaceAgain = (problem: string): VoiceReply => ({
   speech: `${problem} Where to?`,
 });
 
-const DEADLINE_PROBLEMS: Record<DeadlineFault, string> = {
+const DEADLINE_PROBLEMS: Record<DeadlineError, string> = {
   missing: "I didn't get the time.",
   past: 'That time has already passed.',
   tooFar: `That is more than ${FURTHEST_DEADLINE / DAY} days away.`,
 };
 
-export const askDeadlineAgain = (fault: DeadlineFault): VoiceReply => ({
+export const askDeadlineAgain = (fault: DeadlineError): VoiceReply => ({
   kind: 'askAgain',
   field: 'deadline',
   speech: `${DEADLINE_PROBLEMS[fault]} By when?`,
@@ -50,12 +50,12 @@ export const sayMapsFailed = (failure: RecalculationFailure | null) =>
       : "I can't reach Apple Maps, so I haven't started a trip. Check your connection.",
   );
 
-export function sayNoPosition({ grants }: Snapshot) {
-  if (!isLocationAllowed(grants))
+export function sayNoPosition({ permissionStatus }: Snapshot) {
+  if (!isLocationAllowed(permissionStatus))
     return say(
       "I need your location for that. Allow it in Leave Time's settings.",
     );
-  if (!grants?.isLocationPrecise) {
+  if (!permissionStatus?.isLocationPrecise) {
     return say(
       'I need your precise location for that. Turn it on for Leave Time in Settings.',
     );
@@ -64,15 +64,19 @@ export function sayNoPosition({ grants }: Snapshot) {
 }
 
 /** Nobody is looking at Home's notices, so the gravest one is spoken. */
-function caveat({ grants, isAlertRefused, isWriteFailing }: Snapshot): string {
-  if (grants?.notifications !== 'granted') {
+function caveat({
+  permissionStatus,
+  isAlertRefused,
+  isWriteFailing,
+}: Snapshot): string {
+  if (permissionStatus?.notifications !== 'granted') {
     return ' Notifications are off, so no alert will ring. Open Leave Time to turn them on.';
   }
   if (isAlertRefused)
     return " I couldn't set the alerts. Open Leave Time to check.";
   if (isWriteFailing)
     return " I couldn't store the trip. Open Leave Time to check.";
-  return grants.location === 'always'
+  return permissionStatus.location === 'always'
     ? ''
     : ' The time only updates while Leave Time is open.';
 }

@@ -3,10 +3,10 @@ import type { PermissionStep, RunningTrip, Settings } from '../../core/model';
 import { nextPermissionStep } from '../../core/permissions';
 import { SECOND } from '../../core/time/units';
 import { areMinutesValid } from '../../core/validation';
-import type { Hub } from '../hub';
-import type { Lane } from '../lane';
-import type { Keepers } from '../launch';
-import { waitAtMost } from '../timeLimit';
+import type { RuntimeStore } from '../runtimeStore';
+import type { Reconciler } from '../reconciler';
+import type { Syncs } from '../launch';
+import { waitAtMost } from '../timeout';
 import { placeCommands } from './places';
 import { quoteDrive, type QuoteRequest } from './quote';
 import { saveCommands } from './save';
@@ -19,26 +19,30 @@ export type TripResult =
 export type Unavailable = { kind: 'storageUnavailable' };
 
 export function createCommands(
-  hub: Hub,
-  getKeepers: () => Promise<Keepers | null>,
-  grantsLane: Lane,
+  store: RuntimeStore,
+  getSyncs: () => Promise<Syncs | null>,
+  permissionsSync: Reconciler,
 ) {
-  const { clock, permissions } = hub.phone;
-  const grantsFirstRead = waitAtMost(clock, PATIENCE, grantsLane.serve());
+  const { clock, permissions } = store.phone;
+  const permissionsFirstRead = waitAtMost(
+    clock,
+    PATIENCE,
+    permissionsSync.run(),
+  );
 
   /** Waits for the launch, and resolves only once the change has reached the phone. */
   function changing<Args extends unknown[], Result>(
     change: (...args: Args) => Result | Promise<Result>,
   ) {
     return async (...args: Args): Promise<Result | Unavailable> => {
-      const [keepers] = await Promise.all([getKeepers(), grantsFirstRead]);
-      if (!keepers) return { kind: 'storageUnavailable' };
+      const [syncs] = await Promise.all([getSyncs(), permissionsFirstRead]);
+      if (!syncs) return { kind: 'storageUnavailable' };
       const result = await change(...args);
-      const written = keepers.alerts.serve().then(keepers.records.serve);
+      const written = syncs.alerts.run().then(syncs.records.run);
       await waitAtMost(
         clock,
         PATIENCE,
-        Promise.all([written, keepers.liveActivity.serve()]),
+        Promise.all([written, syncs.liveActivity.run()]),
       );
       return result;
     };
@@ -47,66 +51,67 @@ export function createCommands(
   /** With a `tripId`, it leaves alone a trip that has replaced that one. */
   const onRunningTrip = (event: PlannerEvent) =>
     changing((tripId?: string): TripResult => {
-      hub.dispatch({ type: 'timePassed' });
-      const { trip } = hub;
+      store.dispatch({ type: 'timePassed' });
+      const { trip } = store;
       if (!trip || (tripId && tripId !== trip.id)) return { kind: 'noTrip' };
-      hub.dispatch(event);
-      return { kind: 'done', trip: hub.trip ?? trip };
+      store.dispatch(event);
+      return { kind: 'done', trip: store.trip ?? trip };
     });
 
   async function requestPermission(step: PermissionStep) {
     // A failed prompt leaves the permission as it was, which the reread shows.
     await permissions.request(step).catch(() => {});
-    await grantsLane.serve();
+    await permissionsSync.run();
   }
 
   async function requestOpenPermissions() {
     const asked: PermissionStep[] = [];
     const next = () =>
-      hub.state.grants && nextPermissionStep(hub.state.grants, asked);
+      store.state.permissionStatus &&
+      nextPermissionStep(store.state.permissionStatus, asked);
     for (let step = next(); step; step = next()) {
       await requestPermission(step);
       asked.push(step);
     }
   }
 
-  const { saveTrip, returnHere } = saveCommands(hub);
+  const { saveTrip, returnHere } = saveCommands(store);
 
   return {
-    ...placeCommands(hub),
+    ...placeCommands(store),
     /** Brings the snapshot up to now, and retries whatever is failing. */
-    catchUp: changing(() => hub.dispatch({ type: 'timePassed' })),
-    quoteDrive: (request: QuoteRequest) => quoteDrive(hub, request),
+    catchUp: changing(() => store.dispatch({ type: 'timePassed' })),
+    quoteDrive: (request: QuoteRequest) => quoteDrive(store, request),
     saveTrip: changing(saveTrip),
     returnHere: changing(returnHere),
     markOnMyWay: onRunningTrip({ type: 'departed' }),
     markArrived: onRunningTrip({ type: 'ended', as: 'arrived' }),
     cancelTrip: onRunningTrip({ type: 'ended', as: 'cancelled' }),
     deleteHistoryEntry: changing((id: string) =>
-      hub.dispatch({ type: 'historyEntryDeleted', id }),
+      store.dispatch({ type: 'historyEntryDeleted', id }),
     ),
     deleteAllHistory: changing(async () => {
-      hub.dispatch({ type: 'historyCleared' });
-      (await getKeepers())?.records.eraseDamagedCopies();
+      store.dispatch({ type: 'historyCleared' });
+      (await getSyncs())?.records.eraseDamagedCopies();
     }),
-    acceptDamage: async () => (await getKeepers())?.records.replaceDamaged(),
+    acceptDamage: async () => (await getSyncs())?.records.replaceDamaged(),
     /** False if a value is out of range, and then nothing changes. */
     changeSettings: changing((changes: Partial<Settings>) => {
       const { defaultBufferMin, defaultWarningMin } = {
-        ...hub.state.settings,
+        ...store.state.settings,
         ...changes,
       };
       const isValid =
         areMinutesValid('bufferMin', defaultBufferMin) &&
         areMinutesValid('warningMin', defaultWarningMin);
-      if (isValid) hub.dispatch({ type: 'settingsChanged', changes });
+      if (isValid) store.dispatch({ type: 'settingsChanged', changes });
       return isValid;
     }),
     requestPermission,
     requestOpenPermissions,
     openSystemSettings: () => permissions.openSystemSettings().catch(() => {}),
     readClipboard: () =>
-      hub.phone.readClipboard().catch(() => ({ kind: 'refused' }) as const),
+      store.phone.readClipboard().catch(() => ({ kind: 'refused' }) as const),
   };
 }
 

@@ -8,10 +8,10 @@ import {
   type MapsFailure,
 } from '../../core/model';
 import { LONGEST_SEARCH, MAPS_TIMEOUT } from '../../core/thresholds';
-import { isLocationAllowed } from '../../core/wants';
-import { askPosition, mapsFailureOf } from '../askPhone';
-import type { Hub } from '../hub';
-import { withinTime } from '../timeLimit';
+import { isLocationAllowed } from '../../core/schedule';
+import { askPosition, mapsFailureOf } from '../requests';
+import type { RuntimeStore } from '../runtimeStore';
+import { withTimeout } from '../timeout';
 
 const ANY_PLACE = { name: '', address: '', lat: 0, lng: 0 };
 
@@ -20,8 +20,8 @@ export type SearchResult =
   | { kind: 'tooLong' }
   | { kind: 'failed'; failure: MapsFailure };
 
-export function placeCommands(hub: Hub) {
-  const { maps, links, clock } = hub.phone;
+export function placeCommands(store: RuntimeStore) {
+  const { maps, links, clock } = store.phone;
 
   async function searchPlaces(
     typed: string,
@@ -30,11 +30,11 @@ export function placeCommands(hub: Hub) {
     const text = typed.replace(/\s+/g, ' ').trim();
     if (text.length > LONGEST_SEARCH) return { kind: 'tooLong' };
     if (!text) return { kind: 'found', places: [] };
-    const fix = isLocationAllowed(hub.state.grants)
-      ? await askPosition(hub.phone, 'coarse')
+    const fix = isLocationAllowed(store.state.permissionStatus)
+      ? await askPosition(store.phone, 'coarse')
       : null;
     try {
-      const places = await withinTime(
+      const places = await withTimeout(
         clock,
         MAPS_TIMEOUT,
         maps.search(text, fix ?? pickedOrigin ?? null),

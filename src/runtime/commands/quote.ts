@@ -7,9 +7,9 @@ import {
 } from '../../core/tracking';
 import { chooseDrive, type Drive } from '../../core/traffic';
 import { goesTo } from '../../core/trip';
-import { isLocationAllowed } from '../../core/wants';
-import { askPosition, askTraffic } from '../askPhone';
-import type { Hub } from '../hub';
+import { isLocationAllowed } from '../../core/schedule';
+import { askPosition, askTraffic } from '../requests';
+import type { RuntimeStore } from '../runtimeStore';
 
 export interface QuoteRequest extends Goal {
   destination: GeoPoint;
@@ -31,14 +31,14 @@ export interface Quote {
 
 /** The drive for a preview or a save. Null when there is no origin to ask from. */
 export async function quoteDrive(
-  hub: Hub,
+  store: RuntimeStore,
   request: QuoteRequest,
 ): Promise<Quote | null> {
   const { destination, pickedOrigin, deadline, bufferMin } = request;
   const editing = () =>
-    hub.trip?.id === request.editsTripId ? hub.state.running : null;
-  const mayLocate = isLocationAllowed(hub.state.grants);
-  const fix = mayLocate ? await askPosition(hub.phone, 'near') : null;
+    store.trip?.id === request.editsTripId ? store.state.running : null;
+  const mayLocate = isLocationAllowed(store.state.permissionStatus);
+  const fix = mayLocate ? await askPosition(store.phone, 'near') : null;
   const tracking = editing()?.tracking;
   const origin = fix ?? pickedOrigin ?? (tracking && bestOrigin(tracking));
   if (!origin) return null;
@@ -52,11 +52,11 @@ export async function quoteDrive(
     knownSec: keptDrive?.driveSec ?? null,
   };
   const { answers, failure } = await askTraffic(
-    hub.phone,
+    store.phone,
     { origin, dest: destination },
     question,
   );
-  const drive = chooseDrive(question, answers, hub.now());
+  const drive = chooseDrive(question, answers, store.now());
   return {
     origin,
     fix,

@@ -5,15 +5,15 @@ import type { RecalculationFailure } from '../../core/tracking';
 import { type Drive, driveToSave } from '../../core/traffic';
 import type { TripPlan } from '../../core/trip';
 import {
-  type DraftFaults,
-  deadlineFault,
-  draftFaults,
+  type DraftErrors,
+  validateDeadline,
+  validateDraft,
   type TripDraft,
 } from '../../core/validation';
-import { isLocationAllowed } from '../../core/wants';
-import { askPosition } from '../askPhone';
-import type { Hub } from '../hub';
-import { withinTime } from '../timeLimit';
+import { isLocationAllowed } from '../../core/schedule';
+import { askPosition } from '../requests';
+import type { RuntimeStore } from '../runtimeStore';
+import { withTimeout } from '../timeout';
 import { type Quote, quoteDrive } from './quote';
 
 /** The name is a nicety, and someone is waiting for Siri. */
@@ -37,7 +37,7 @@ export interface SaveRequest extends TripDraft, Target {
 
 export type SaveResult =
   | { kind: 'saved'; trip: RunningTrip }
-  | { kind: 'invalid'; faults: DraftFaults }
+  | { kind: 'invalid'; errors: DraftErrors }
   | { kind: 'wouldReplace'; running: RunningTrip }
   | { kind: 'noOrigin' }
   | { kind: 'noDriveTime'; failure: RecalculationFailure | null }
@@ -52,15 +52,15 @@ interface Prepared extends Pick<Quote, 'origin' | 'fix' | 'failure'> {
   drive: Drive;
 }
 
-export function saveCommands(hub: Hub) {
+export function saveCommands(store: RuntimeStore) {
   let saves = 0;
 
   function obstacleTo({
     editsTripId,
     replacesTripId,
   }: Target): SaveResult | null {
-    hub.dispatch({ type: 'timePassed' });
-    const { trip } = hub;
+    store.dispatch({ type: 'timePassed' });
+    const { trip } = store;
     if (editsTripId)
       return trip?.id === editsTripId ? null : { kind: 'noTrip' };
     return trip && trip.id !== replacesTripId
@@ -73,9 +73,11 @@ export function saveCommands(hub: Hub) {
     { giveUpAt }: SaveTerms,
   ) {
     if (giveUpAt === undefined) return preparing;
-    return withinTime(hub.phone.clock, giveUpAt - hub.now(), preparing).catch(
-      (): SaveResult => ({ kind: 'noDriveTime', failure: 'timeout' }),
-    );
+    return withTimeout(
+      store.phone.clock,
+      giveUpAt - store.now(),
+      preparing,
+    ).catch((): SaveResult => ({ kind: 'noDriveTime', failure: 'timeout' }));
   }
 
   async function commit(
@@ -85,9 +87,9 @@ export function saveCommands(hub: Hub) {
     const obstacle = obstacleTo(target);
     if (obstacle) return obstacle;
     const save = ++saves;
-    const askedAt = hub.now();
-    const departedBefore = hub.trip?.departedAt;
-    hub.dispatch({ type: 'attemptAbandoned' });
+    const askedAt = store.now();
+    const departedBefore = store.trip?.departedAt;
+    store.dispatch({ type: 'attemptAbandoned' });
 
     const prepared = await inTime(prepare(), target);
     if (save !== saves) return { kind: 'overtaken' };
@@ -96,12 +98,12 @@ export function saveCommands(hub: Hub) {
     if (lateObstacle) return lateObstacle;
 
     const { plan, origin, drive, fix, failure } = prepared;
-    const edited = target.editsTripId ? hub.trip : null;
+    const edited = target.editsTripId ? store.trip : null;
     const { id, createdVia } = edited ?? {
-      id: hub.phone.newUuid(),
+      id: store.phone.newUuid(),
       createdVia: target.createdVia,
     };
-    hub.dispatch({
+    store.dispatch({
       type: 'saved',
       saved: { id, createdVia, plan, origin, drive },
       askedAt,
@@ -110,19 +112,21 @@ export function saveCommands(hub: Hub) {
     });
     // "On my way" said while this edit waited for Maps is the user's last word.
     if (edited && edited.departedAt !== departedBefore)
-      hub.dispatch({ type: 'departed' });
-    return hub.trip ? { kind: 'saved', trip: hub.trip } : { kind: 'noTrip' };
+      store.dispatch({ type: 'departed' });
+    return store.trip
+      ? { kind: 'saved', trip: store.trip }
+      : { kind: 'noTrip' };
   }
 
   async function saveTrip(request: SaveRequest): Promise<SaveResult> {
     const { destination, deadline, manualDriveMin } = request;
-    const faults = draftFaults(request, hub.now());
-    if (!destination || deadline === null || Object.keys(faults).length > 0) {
-      return { kind: 'invalid', faults };
+    const errors = validateDraft(request, store.now());
+    if (!destination || deadline === null || Object.keys(errors).length > 0) {
+      return { kind: 'invalid', errors };
     }
     const plan = { ...request, destination, deadline };
     return commit(request, async () => {
-      const quote = await quoteDrive(hub, plan);
+      const quote = await quoteDrive(store, plan);
       if (!quote) return { kind: 'noOrigin' };
       const drive = driveToSave(quote, manualDriveMin);
       return drive
@@ -132,8 +136,8 @@ export function saveCommands(hub: Hub) {
   }
 
   async function describe({ lat, lng }: Fix) {
-    const { maps, clock } = hub.phone;
-    const found = await withinTime(
+    const { maps, clock } = store.phone;
+    const found = await withTimeout(
       clock,
       DESCRIBE_LIMIT,
       maps.describe({ lat, lng }),
@@ -150,14 +154,16 @@ export function saveCommands(hub: Hub) {
     deadline: number,
     terms: SaveTerms = {},
   ): Promise<SaveResult> {
-    const fault = deadlineFault(deadline, hub.now());
-    if (fault) return { kind: 'invalid', faults: { deadline: fault } };
+    const fault = validateDeadline(deadline, store.now());
+    if (fault) return { kind: 'invalid', errors: { deadline: fault } };
     return commit({ ...terms, createdVia: 'returnHere' }, async () => {
-      const { grants, settings } = hub.state;
+      const { permissionStatus, settings } = store.state;
       // An approximate or vague position can be kilometres off, and would be the destination for good.
-      const mayLocate = isLocationAllowed(grants) && grants?.isLocationPrecise;
+      const mayLocate =
+        isLocationAllowed(permissionStatus) &&
+        permissionStatus?.isLocationPrecise;
       const fix = mayLocate
-        ? await askPosition(hub.phone, 'near', SPOT_FIX_AGE)
+        ? await askPosition(store.phone, 'near', SPOT_FIX_AGE)
         : null;
       if (!fix || fix.accuracyM > MOVE_M) return { kind: 'noOrigin' };
       const plan = {
@@ -169,7 +175,7 @@ export function saveCommands(hub: Hub) {
       const drive = {
         driveSec: 0,
         driveSource: 'here',
-        trafficComputedAt: hub.now(),
+        trafficComputedAt: store.now(),
       } as const;
       return { kind: 'prepared', plan, origin: fix, fix, drive, failure: null };
     });

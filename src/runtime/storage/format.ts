@@ -5,7 +5,7 @@ import {
   ENDINGS,
   MAPS_APPS,
   RUNNING_STATES,
-  STARTING_WAYS,
+  CREATED_VIA,
 } from '../../core/model';
 import { EMPTY_RECORDS, type Records } from '../../core/state';
 import { areMinutesValid, type MinutesField } from '../../core/validation';
@@ -14,8 +14,8 @@ const FORMAT_VERSION = 1;
 
 const instant = v.pipe(v.string(), v.transform(Date.parse), v.finite());
 const optionalInstant = v.nullable(instant);
-const degrees = (most: number) =>
-  v.pipe(v.number(), v.minValue(-most), v.maxValue(most));
+const degrees = (max: number) =>
+  v.pipe(v.number(), v.minValue(-max), v.maxValue(max));
 const minutes = (field: MinutesField) =>
   v.pipe(
     v.number(),
@@ -36,7 +36,7 @@ const tripBasics = {
   leaveAt: instant,
   readyAt: instant,
   etaAt: optionalInstant,
-  createdVia: v.picklist(STARTING_WAYS),
+  createdVia: v.picklist(CREATED_VIA),
 };
 
 const runningTrip = v.object({

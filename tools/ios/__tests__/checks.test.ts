@@ -1,10 +1,20 @@
 /** @jest-environment node */
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundleProblems } from '../bundle';
 import { settingProblems } from '../settings';
-import { generateBridgeSources, shimProblems, type BridgeSources } from '../shim';
+import {
+  generateBridgeSources,
+  shimProblems,
+  type BridgeSources,
+} from '../shim';
 import { targetProblems } from '../targets';
 
 // Each check must pass on the project and fail on a broken copy of it.
@@ -22,13 +32,21 @@ describe('the Xcode project', () => {
   const INFO = 'LeaveTime/Info.plist';
   const ENTITLEMENTS = 'LeaveTime/LeaveTime.entitlements';
   const ICON = 'LeaveTime/Images.xcassets/AppIcon.appiconset/AppIcon.png';
-  const problems = () => [...targetProblems(scratch), ...settingProblems(scratch)];
-  const listEntry = (comment: string) => new RegExp(`\\w+ /\\* ${comment} \\*/,`);
+  const problems = () => [
+    ...targetProblems(scratch),
+    ...settingProblems(scratch),
+  ];
+  const listEntry = (comment: string) =>
+    new RegExp(`\\w+ /\\* ${comment} \\*/,`);
 
   beforeEach(() => {
-    const filter = (path: string) => !/\/ios\/(Pods|build)$|\.build$/.test(path);
+    const filter = (path: string) =>
+      !/\/ios\/(Pods|build)$|\.build$/.test(path);
     for (const folder of ['ios', 'src/assets/fonts']) {
-      cpSync(join(root, folder), join(scratch, folder), { recursive: true, filter });
+      cpSync(join(root, folder), join(scratch, folder), {
+        recursive: true,
+        filter,
+      });
     }
   });
 
@@ -46,15 +64,37 @@ describe('the Xcode project', () => {
 
   test('fails on a listed file that is gone', () => {
     rmSync(join(scratch, 'ios/TripWidget/TripBanner.swift'));
-    expect(problems()).toEqual(['Widget sources should not have ios/TripWidget/TripBanner.swift']);
+    expect(problems()).toEqual([
+      'Widget sources should not have ios/TripWidget/TripBanner.swift',
+    ]);
   });
 
   test.each<[string, string, string | RegExp, string]>([
-    ['App sources lack', PROJECT, listEntry('TripIntents.swift in Sources'), ''],
-    ['App resources lack', PROJECT, listEntry('PretendardStd-Bold.otf in Resources'), ''],
+    [
+      'App sources lack',
+      PROJECT,
+      listEntry('TripIntents.swift in Sources'),
+      '',
+    ],
+    [
+      'App resources lack',
+      PROJECT,
+      listEntry('PretendardStd-Bold.otf in Resources'),
+      '',
+    ],
     ['does not embed', PROJECT, listEntry('Embed Foundation Extensions'), ''],
-    ['does not embed', PROJECT, 'dstSubfolderSpec = 13', 'dstSubfolderSpec = 10'],
-    ['after the script', PROJECT, /(\w+ \/\* Embed Foundation.*,)(\s+.*,)/, '$2$1'],
+    [
+      'does not embed',
+      PROJECT,
+      'dstSubfolderSpec = 13',
+      'dstSubfolderSpec = 10',
+    ],
+    [
+      'after the script',
+      PROJECT,
+      /(\w+ \/\* Embed Foundation.*,)(\s+.*,)/,
+      '$2$1',
+    ],
     ['does not depend', PROJECT, listEntry('PBXTargetDependency'), ''],
     ['time-sensitive', PROJECT, /CODE_SIGN_ENTITLEMENTS = .*/, ''],
     ['DEVELOPMENT_TEAM', PROJECT, 'SKIP_INSTALL', 'DEVELOPMENT_TEAM'],
@@ -71,7 +111,11 @@ describe('the Xcode project', () => {
     ['alpha channel', ICON, /(IHDR.{9})./s, '$1\u0006'],
   ])('fails with "%s" on a break in %s', (message, file, from, to) => {
     const path = join(scratch, 'ios', file);
-    writeFileSync(path, readFileSync(path, 'latin1').replace(from, to), 'latin1');
+    writeFileSync(
+      path,
+      readFileSync(path, 'latin1').replace(from, to),
+      'latin1',
+    );
     expect(problems()).toEqual([expect.stringContaining(message)]);
   });
 });
@@ -86,7 +130,12 @@ describe('the shim', () => {
 
   test.each<[string, keyof BridgeSources, string, string]>([
     ['lacks (NSString*)makeUuid', 'shim', ')makeUuid', ')makeId'],
-    ['lacks (void)scheduleAlert', 'shim', '(double)fireAt', '(NSNumber *)fireAt'],
+    [
+      'lacks (void)scheduleAlert',
+      'shim',
+      '(double)fireAt',
+      '(NSNumber *)fireAt',
+    ],
     ['lacks (void)added', 'protocol', '@end', '- (void)added;\n@end'],
     ['never calls emitOnVoiceRequest', 'shim', 'emitOnVoiceRequest', 'self'],
     ['expose describePoint:lng:promise:', 'swift', 'Point:lng:', 'Point:lon:'],
@@ -100,12 +149,18 @@ describe('the shim', () => {
 });
 
 describe('the release bundle', () => {
-  const sources = ['index.js', 'src/api/iphone/index.ts', 'node_modules/a/tools/b.js'];
+  const sources = [
+    'index.js',
+    'src/api/iphone/index.ts',
+    'node_modules/a/tools/b.js',
+  ];
   const bytecodeBytes = 3_300_000;
 
   test('may reach the size limit but not pass it', () => {
     expect(bundleProblems({ sources, bytecodeBytes })).toEqual([]);
-    expect(bundleProblems({ sources, bytecodeBytes: bytecodeBytes + 1 })).toHaveLength(1);
+    expect(
+      bundleProblems({ sources, bytecodeBytes: bytecodeBytes + 1 }),
+    ).toHaveLength(1);
   });
 
   test('must hold the real phone', () => {
@@ -122,8 +177,8 @@ describe('the release bundle', () => {
     'tools/replay.ts',
     'node_modules/@storybook/react/index.js',
   ])('may not hold %s', extra => {
-    expect(bundleProblems({ sources: [...sources, extra], bytecodeBytes })).toEqual([
-      `The release bundle contains ${extra}`,
-    ]);
+    expect(
+      bundleProblems({ sources: [...sources, extra], bytecodeBytes }),
+    ).toEqual([`The release bundle contains ${extra}`]);
   });
 });

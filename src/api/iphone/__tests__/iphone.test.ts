@@ -67,10 +67,10 @@ describe('permissions', () => {
     expect(native.askForNotifications).toHaveBeenCalledTimes(1);
   });
 
-  test('the grants come from the phone', async () => {
-    const grants = { location: 'always', isTimeSensitiveOn: false };
-    native.readGrants.mockResolvedValue(grants);
-    expect(await phone.permissions.read()).toEqual(grants);
+  test('the permissionStatus come from the phone', async () => {
+    const permissionStatus = { location: 'always', isTimeSensitiveOn: false };
+    native.readGrants.mockResolvedValue(permissionStatus);
+    expect(await phone.permissions.read()).toEqual(permissionStatus);
   });
 
   test.each([

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { ActionButton, BlankSlate, Paper, Words } from '../../../components/ui';
 import type { EndedTrip, Regional } from '../../../core/model';
-import type { StorageStatus } from '../../../runtime/hub';
+import type { StorageStatus } from '../../../runtime/runtimeStore';
 import { hue } from '../../../theme';
 import { EndedTripSummary } from '../../shared/EndedTripSummary';
 import { useMomentText } from '../../shared/useMomentText';

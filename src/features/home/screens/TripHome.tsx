@@ -30,7 +30,7 @@ export function TripHome({ navigation }: RouteProps<'Home'>) {
   const settings = useMirror('settings');
   const notices = noticesFor({
     trip,
-    grants: useMirror('grants'),
+    permissionStatus: useMirror('permissionStatus'),
     isAlertRefused: useMirror('isAlertRefused'),
     isWriteFailing: useMirror('isWriteFailing'),
     hasDamagedRecords: useMirror('hasDamagedRecords'),

@@ -9,7 +9,7 @@ import {
 } from '../../../components/ui';
 import type { EndedTrip, Regional, RunningTrip } from '../../../core/model';
 import type { RecalculationFailure } from '../../../core/tracking';
-import type { StorageStatus } from '../../../runtime/hub';
+import type { StorageStatus } from '../../../runtime/runtimeStore';
 import { hue, useIsTextLarge } from '../../../theme';
 import { type NoticeId, NOTICES, type Remedy } from '../../shared/notices';
 import { NoticeList } from '../components/NoticeList';

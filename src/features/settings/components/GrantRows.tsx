@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TintedTag, Words } from '../../../components/ui';
-import type { Grants } from '../../../core/model';
+import type { PermissionStatus } from '../../../core/model';
 import { gap, heights, type TintName } from '../../../theme';
 
 interface GrantStatus {
@@ -14,7 +14,7 @@ const OFF: GrantStatus = { text: 'Off', tint: 'alarm' };
 function notificationStatus({
   notifications,
   isTimeSensitiveOn,
-}: Grants): GrantStatus {
+}: PermissionStatus): GrantStatus {
   if (notifications !== 'granted')
     return notifications === 'denied' ? OFF : NOT_ASKED;
   return isTimeSensitiveOn
@@ -22,7 +22,10 @@ function notificationStatus({
     : { text: 'On, not time-sensitive', tint: 'caution' };
 }
 
-function locationStatus({ location, isLocationPrecise }: Grants): GrantStatus {
+function locationStatus({
+  location,
+  isLocationPrecise,
+}: PermissionStatus): GrantStatus {
   if (location === 'notAsked') return NOT_ASKED;
   if (location === 'denied') return OFF;
   const level = location === 'always' ? 'Always' : 'While using';
@@ -31,10 +34,14 @@ function locationStatus({ location, isLocationPrecise }: Grants): GrantStatus {
   return { text: level, tint: location === 'always' ? 'good' : 'caution' };
 }
 
-export function GrantRows({ grants }: { grants: Grants }) {
+export function GrantRows({
+  permissionStatus,
+}: {
+  permissionStatus: PermissionStatus;
+}) {
   const statuses = {
-    Notifications: notificationStatus(grants),
-    Location: locationStatus(grants),
+    Notifications: notificationStatus(permissionStatus),
+    Location: locationStatus(permissionStatus),
   };
   return Object.entries(statuses).map(([name, status]) => (
     <View

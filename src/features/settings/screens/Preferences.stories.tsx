@@ -11,7 +11,7 @@ const meta = {
     warning: minutesEntry('15'),
     buffer: minutesEntry('0'),
     maps: { apps: ['apple', 'waze'], chosen: null, onChoose: ignore },
-    grants: {
+    permissionStatus: {
       location: 'always',
       isLocationPrecise: true,
       notifications: 'granted',
@@ -32,7 +32,7 @@ export const AllIsWell: Scene = {};
 export const WithProblems: Scene = {
   args: {
     buffer: minutesEntry('150', true),
-    grants: {
+    permissionStatus: {
       location: 'whileInUse',
       isLocationPrecise: false,
       notifications: 'denied',
@@ -43,7 +43,7 @@ export const WithProblems: Scene = {
 };
 export const NothingAskedYet: Scene = {
   args: {
-    grants: {
+    permissionStatus: {
       location: 'notAsked',
       isLocationPrecise: true,
       notifications: 'notAsked',

@@ -52,7 +52,7 @@ export function Preferences({ navigation }: RouteProps<'Settings'>) {
             alwaysUsePreferred: app !== null,
           }),
       }}
-      grants={useMirror('grants')}
+      permissionStatus={useMirror('permissionStatus')}
       erasing={{
         isAsking,
         onAsk: setAsking,

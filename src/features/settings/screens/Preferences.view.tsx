@@ -8,7 +8,7 @@ import {
   Words,
 } from '../../../components/ui';
 import { MAPS_APP_NAMES } from '../../../core/mapsApps';
-import type { Grants, MapsApp } from '../../../core/model';
+import type { PermissionStatus, MapsApp } from '../../../core/model';
 import { nextPermissionStep } from '../../../core/permissions';
 import { type MinutesEntry, MinutesInput } from '../../shared/MinutesInput';
 import { WriteFailureNotice } from '../../shared/WriteFailureNotice';
@@ -23,7 +23,7 @@ interface PreferencesViewProps {
     chosen: MapsApp | null;
     onChoose(app: MapsApp | null): void;
   };
-  grants: Grants | null;
+  permissionStatus: PermissionStatus | null;
   erasing: {
     isAsking: boolean;
     onAsk(isAsking: boolean): void;
@@ -46,7 +46,7 @@ export function PreferencesView(props: PreferencesViewProps) {
     warning,
     buffer,
     maps,
-    grants,
+    permissionStatus,
     erasing,
     isWriteFailing,
     onAskPermissions,
@@ -83,9 +83,9 @@ export function PreferencesView(props: PreferencesViewProps) {
       </Paper>
       <Paper>
         <Heading>Permissions</Heading>
-        {grants && <GrantRows grants={grants} />}
+        {permissionStatus && <GrantRows permissionStatus={permissionStatus} />}
         {/* iOS lists a permission in its own settings only once it has been asked for. */}
-        {grants && nextPermissionStep(grants, []) && (
+        {permissionStatus && nextPermissionStep(permissionStatus, []) && (
           <ActionButton label="Ask for permission" onPress={onAskPermissions} />
         )}
         <ActionButton

@@ -7,11 +7,11 @@ import { FURTHEST_DEADLINE } from '../../../core/thresholds';
 import { nextHalfHour } from '../../../core/time/deadlines';
 import { DAY } from '../../../core/time/units';
 import { clockText, dayText } from '../../../core/time/wording';
-import type { DeadlineFault } from '../../../core/validation';
+import type { DeadlineError } from '../../../core/validation';
 import { gap, hue } from '../../../theme';
 import { DeadlineWheel } from './DeadlineWheel';
 
-const FAULT_TEXTS: Record<DeadlineFault, string> = {
+const FAULT_TEXTS: Record<DeadlineError, string> = {
   missing: 'Choose when you must arrive',
   past: 'The deadline must be later than now',
   tooFar: `The deadline must be within ${FURTHEST_DEADLINE / DAY} days`,
@@ -19,7 +19,7 @@ const FAULT_TEXTS: Record<DeadlineFault, string> = {
 
 export interface DeadlineEntry {
   value: number | null;
-  fault?: DeadlineFault;
+  fault?: DeadlineError;
   onChange(deadline: number): void;
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTicking } from '../../../components/ticking';
 import { leaveTimes, suggestedBuffer } from '../../../core/leaveTime';
 import { driveToSave } from '../../../core/traffic';
-import { areMinutesValid, deadlineFault } from '../../../core/validation';
+import { areMinutesValid, validateDeadline } from '../../../core/validation';
 import type { Quote } from '../../../runtime/commands/quote';
 import type { SaveRequest } from '../../../runtime/commands/save';
 import { useCommands, useMirror } from '../../../store';
@@ -21,7 +21,7 @@ export function useOutlook(request: SaveRequest): TripOutlook {
     editsTripId,
   } = request;
   const commands = useCommands();
-  const location = useMirror('grants')?.location;
+  const location = useMirror('permissionStatus')?.location;
   const [answer, setAnswer] = useState<{
     subject: string;
     quote: Quote | null;
@@ -29,7 +29,7 @@ export function useOutlook(request: SaveRequest): TripOutlook {
   const askedRoute = useRef<string>(undefined);
 
   const isDeadlineValid = useTicking(
-    now => deadlineFault(deadline, now) === null,
+    now => validateDeadline(deadline, now) === null,
   );
   const canAsk = isDeadlineValid && areMinutesValid('bufferMin', bufferMin);
   const route = [

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useTimeSource } from '../../../components/ticking';
 import type { PermissionStep } from '../../../core/model';
 import { nextPermissionStep } from '../../../core/permissions';
-import { draftFaults } from '../../../core/validation';
+import { validateDraft } from '../../../core/validation';
 import type { Unavailable } from '../../../runtime/commands';
 import type { SaveRequest, SaveResult } from '../../../runtime/commands/save';
 import { useCommands, useLatestSnapshot } from '../../../store';
@@ -29,10 +29,11 @@ export function useSaving(request: SaveRequest) {
   }>();
 
   async function attempt(replacesTripId?: string): Promise<SaveOutcome> {
-    const faults = draftFaults(request, now());
-    if (Object.keys(faults).length > 0) return { kind: 'invalid', faults };
-    const { grants } = snapshot();
-    const step = grants && nextPermissionStep(grants, asked.current);
+    const errors = validateDraft(request, now());
+    if (Object.keys(errors).length > 0) return { kind: 'invalid', errors };
+    const { permissionStatus } = snapshot();
+    const step =
+      permissionStatus && nextPermissionStep(permissionStatus, asked.current);
     return step
       ? { kind: 'needsPermission', step }
       : commands.saveTrip({ ...request, replacesTripId });

@@ -13,7 +13,7 @@ import { TripFormView } from './TripForm.view';
 
 export function TripForm({ navigation, route }: RouteProps<'TripForm'>) {
   const regional = useMirror('regional');
-  const isLocationDenied = useMirror('grants')?.location === 'denied';
+  const isLocationDenied = useMirror('permissionStatus')?.location === 'denied';
   const draft = useTripDraft(route.params);
   const outlook = useOutlook(draft.request);
   const pasting = usePasting();

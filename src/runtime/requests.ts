@@ -11,11 +11,11 @@ import {
   type TrafficReport,
   trafficThatCounts,
 } from '../core/traffic';
-import { TimeLimitError, withinTime } from './timeLimit';
+import { TimeoutError, withTimeout } from './timeout';
 
 export function mapsFailureOf(error: unknown): MapsFailure {
   if (error instanceof MapsError) return error.reason;
-  return error instanceof TimeLimitError ? 'timeout' : 'offline';
+  return error instanceof TimeoutError ? 'timeout' : 'offline';
 }
 
 /** Null when the phone gives no believable position in time. */
@@ -30,7 +30,7 @@ export async function askPosition(
       maxAgeMs,
       timeoutMs: FIX_TIMEOUT,
     });
-    const fix = await withinTime(clock, FIX_TIMEOUT, asking);
+    const fix = await withTimeout(clock, FIX_TIMEOUT, asking);
     return isPossibleFix(fix) && isFresh(fix, clock.now()) ? fix : null;
   } catch {
     return null;
@@ -49,7 +49,7 @@ export async function askTraffic(
     try {
       const arriveBy = kind === 'expected' ? parkBy(question) : undefined;
       const asking = maps.getDriveTime(route.origin, route.dest, arriveBy);
-      const { driveSec } = await withinTime(clock, MAPS_TIMEOUT, asking);
+      const { driveSec } = await withTimeout(clock, MAPS_TIMEOUT, asking);
       // After a suspension an old answer can arrive ahead of its timer.
       if (clock.now() - askedAt > MAPS_TIMEOUT) throw new MapsError('timeout');
       if (!isPossibleDrive(driveSec)) throw new MapsError('offline');

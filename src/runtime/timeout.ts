@@ -1,9 +1,9 @@
 import type { Clock } from '../api/ports';
 
-export class TimeLimitError extends Error {}
+export class TimeoutError extends Error {}
 
-/** Rejects with a TimeLimitError if the work takes longer, and tells `onLate` should it still finish. */
-export function withinTime<T>(
+/** Rejects with a TimeoutError if the work takes longer, and tells `onLate` should it still finish. */
+export function withTimeout<T>(
   clock: Clock,
   limitMs: number,
   work: Promise<T>,
@@ -13,7 +13,7 @@ export function withinTime<T>(
     let isLate = false;
     const stopTimer = clock.after(limitMs, () => {
       isLate = true;
-      reject(new TimeLimitError());
+      reject(new TimeoutError());
     });
     work.then(
       value => {
@@ -35,7 +35,7 @@ export const waitAtMost = (
   limitMs: number,
   work: Promise<unknown>,
 ) =>
-  withinTime(clock, limitMs, work).then(
+  withTimeout(clock, limitMs, work).then(
     () => {},
     () => {},
   );

@@ -1,29 +1,29 @@
 import { alertOwedAt, alertWording } from '../../core/alerts';
 import type { AlertKind, RunningTrip, ScheduledAlert } from '../../core/model';
-import type { Hub } from '../hub';
-import type { Guard } from '../lane';
+import type { RuntimeStore } from '../runtimeStore';
+import type { Guard } from '../reconciler';
 
 /** Sets and withdraws alerts, and records what the phone has accepted. */
 export class AlertBook {
   /** By alert id: the text that is known to be pending, or that the alert is known to have rung. */
   private readonly known = new Map<string, { pendingBody: string } | 'rung'>();
 
-  constructor(private readonly hub: Hub) {}
+  constructor(private readonly store: RuntimeStore) {}
 
   forget() {
     this.known.clear();
   }
 
   async clear(tripId: string, guard: Guard) {
-    await guard(this.hub.phone.alerts.cancelAll(tripId));
+    await guard(this.store.phone.alerts.cancelAll(tripId));
     this.record(alert => alert.tripId === tripId);
   }
 
   async set(trip: RunningTrip, kind: AlertKind, guard: Guard) {
-    const { hub } = this;
-    const scheduler = hub.phone.alerts;
+    const { store } = this;
+    const scheduler = store.phone.alerts;
     const id = `${trip.id}.${kind}`;
-    const accepted = hub.state.alerts.find(alert => alert.id === id);
+    const accepted = store.state.alerts.find(alert => alert.id === id);
     const fireAt = alertOwedAt(trip, kind);
     if (fireAt === null) return accepted && this.withdraw(accepted, guard);
 
@@ -31,7 +31,7 @@ export class AlertBook {
     if (isAccepted && (await this.hasRung(accepted, guard))) return;
 
     const known = this.known.get(id);
-    const wording = alertWording(trip, kind, hub.conditions.regional);
+    const wording = alertWording(trip, kind, store.status.regional);
     if (
       isAccepted &&
       typeof known === 'object' &&
@@ -57,10 +57,10 @@ export class AlertBook {
     { id, fireAt, systemRequestId }: ScheduledAlert,
     guard: Guard,
   ) {
-    if (fireAt > this.hub.now()) return false;
+    if (fireAt > this.store.now()) return false;
     if (
       !this.known.has(id) &&
-      (await guard(this.hub.phone.alerts.isPending(systemRequestId)))
+      (await guard(this.store.phone.alerts.isPending(systemRequestId)))
     )
       return false;
     this.known.set(id, 'rung');
@@ -69,7 +69,7 @@ export class AlertBook {
 
   private async withdraw(accepted: ScheduledAlert, guard: Guard) {
     if (await this.hasRung(accepted, guard)) return;
-    await guard(this.hub.phone.alerts.cancel(accepted.systemRequestId));
+    await guard(this.store.phone.alerts.cancel(accepted.systemRequestId));
     this.record(({ id }) => id === accepted.id);
   }
 
@@ -77,10 +77,10 @@ export class AlertBook {
     isOutdated: (alert: ScheduledAlert) => boolean,
     ...added: ScheduledAlert[]
   ) {
-    const { alerts } = this.hub.state;
+    const { alerts } = this.store.state;
     const kept = alerts.filter(alert => !isOutdated(alert));
     if (added.length > 0 || kept.length < alerts.length) {
-      this.hub.dispatch({
+      this.store.dispatch({
         type: 'alertsAccepted',
         alerts: [...kept, ...added],
       });

@@ -1,17 +1,20 @@
 import { SECOND } from '../../core/time/units';
-import type { Hub } from '../hub';
-import { createLane, type Guard, type Lane } from '../lane';
-import { waitAtMost } from '../timeLimit';
+import type { RuntimeStore } from '../runtimeStore';
+import { createReconciler, type Guard, type Reconciler } from '../reconciler';
+import { waitAtMost } from '../timeout';
 import { AlertBook } from './alertBook';
 
 /** A new trip is stored before its alerts are set, but slow storage must not hold them up. */
 const STORAGE_HEAD_START = SECOND;
 
-export function keepAlerts(hub: Hub, storeRecords: () => Promise<void>): Lane {
-  const { alerts: scheduler, clock } = hub.phone;
-  const book = new AlertBook(hub);
+export function syncAlerts(
+  store: RuntimeStore,
+  storeRecords: () => Promise<void>,
+): Reconciler {
+  const { alerts: scheduler, clock } = store.phone;
+  const book = new AlertBook(store);
   const leftovers = new Set<string>();
-  let tripId = hub.trip?.id;
+  let tripId = store.trip?.id;
   let hasStartedTrip = false;
   let shouldSweep = true;
   let isClearedForTheWay = false;
@@ -35,11 +38,11 @@ export function keepAlerts(hub: Hub, storeRecords: () => Promise<void>): Lane {
     const onPhone = await guard(scheduler.listTripIds());
     for (const id of [
       ...onPhone,
-      ...hub.state.alerts.map(alert => alert.tripId),
+      ...store.state.alerts.map(alert => alert.tripId),
     ]) {
       const isOver =
-        hasStartedTrip || hub.state.history.some(ended => ended.id === id);
-      if (isOver && id !== hub.trip?.id) leftovers.add(id);
+        hasStartedTrip || store.state.history.some(ended => ended.id === id);
+      if (isOver && id !== store.trip?.id) leftovers.add(id);
     }
     await clearLeftovers(guard);
     shouldSweep = false;
@@ -47,7 +50,7 @@ export function keepAlerts(hub: Hub, storeRecords: () => Promise<void>): Lane {
 
   /** False if the phone refused an alert. */
   async function serveTrip(guard: Guard): Promise<boolean> {
-    const { trip } = hub;
+    const { trip } = store;
     if (!trip || trip.id !== tripId) return true;
     if (trip.state === 'onMyWay') {
       if (!isClearedForTheWay) await book.clear(trip.id, guard);
@@ -64,26 +67,29 @@ export function keepAlerts(hub: Hub, storeRecords: () => Promise<void>): Lane {
   }
 
   async function reconcile(guard: Guard) {
-    if (hub.trip?.id !== tripId) {
+    if (store.trip?.id !== tripId) {
       if (tripId) leftovers.add(tripId);
-      tripId = hub.trip?.id;
+      tripId = store.trip?.id;
       hasStartedTrip ||= tripId !== undefined;
       forget();
       await waitAtMost(clock, STORAGE_HEAD_START, storeRecords());
     }
     const isAccepted = await serveTrip(guard);
-    hub.report('isAlertRefused', !isAccepted);
+    store.report('isAlertRefused', !isAccepted);
     if (shouldSweep) await sweep(guard);
     if (!isAccepted) throw new Error('An alert was refused');
   }
 
-  const lane = createLane(clock, { reconcile, forget });
-  hub.follow(() => hub.trip, lane.serve);
-  hub.follow(() => hub.conditions.regional, lane.serve);
+  const reconciler = createReconciler(clock, { reconcile, forget });
+  store.follow(() => store.trip, reconciler.run);
+  store.follow(() => store.status.regional, reconciler.run);
   // A clock that is set back puts rung alerts ahead again, even if the trip is unchanged.
-  hub.phone.regional.onChange(lane.serve);
+  store.phone.regional.onChange(reconciler.run);
   // iOS may drop what it was given while notifications were off. Learning that they are on is no change.
-  hub.follow(() => hub.state.grants?.notifications ?? 'granted', lane.recheck);
-  void lane.serve();
-  return lane;
+  store.follow(
+    () => store.state.permissionStatus?.notifications ?? 'granted',
+    reconciler.recheck,
+  );
+  void reconciler.run();
+  return reconciler;
 }

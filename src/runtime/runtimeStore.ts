@@ -1,4 +1,4 @@
-import type { Phone, Stop } from '../api/ports';
+import type { Phone, Unsubscribe } from '../api/ports';
 import type { PlannerEvent } from '../core/events';
 import type { Regional } from '../core/model';
 import { advance } from '../core/planner';
@@ -8,7 +8,7 @@ export type StorageStatus =
   'loading' | 'ready' | 'unreadable' | 'fromNewerVersion';
 
 /** What the runtime has found out about the phone, beside the planner's state. */
-export interface Conditions {
+export interface RuntimeStatus {
   regional: Regional;
   storageStatus: StorageStatus;
   isWriteFailing: boolean;
@@ -17,9 +17,9 @@ export interface Conditions {
 }
 
 /** Holds the one state, applies events to it in order, and tells its listeners. */
-export class Hub {
+export class RuntimeStore {
   state: PlannerState;
-  conditions: Conditions;
+  status: RuntimeStatus;
   /** The instant that the state has caught up to. */
   caughtUpAt = 0;
   private readonly listeners = new Set<() => void>();
@@ -28,8 +28,11 @@ export class Hub {
 
   constructor(readonly phone: Phone) {
     const isForeground = phone.lifecycle.isForeground();
-    this.state = withRecords({ isForeground, grants: null }, EMPTY_RECORDS);
-    this.conditions = {
+    this.state = withRecords(
+      { isForeground, permissionStatus: null },
+      EMPTY_RECORDS,
+    );
+    this.status = {
       regional: phone.regional.read(),
       storageStatus: 'loading',
       isWriteFailing: false,
@@ -52,13 +55,13 @@ export class Hub {
     this.tell();
   }
 
-  report<Key extends keyof Conditions>(key: Key, value: Conditions[Key]) {
-    if (this.conditions[key] === value) return;
-    this.conditions = { ...this.conditions, [key]: value };
+  report<Key extends keyof RuntimeStatus>(key: Key, value: RuntimeStatus[Key]) {
+    if (this.status[key] === value) return;
+    this.status = { ...this.status, [key]: value };
     this.tell();
   }
 
-  subscribe(listener: () => void): Stop {
+  subscribe(listener: () => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }

@@ -3,11 +3,11 @@ import { StandInPhone } from '../src/api/standin';
 import { AIRPORT } from '../src/api/standin/places';
 import { METRES_PER_DEGREE } from '../src/core/geo';
 import { MINUTE } from '../src/core/time/units';
-import { startApp } from '../src/features/start';
+import { startApp } from '../src/startApp';
 import type { Runtime } from '../src/runtime';
 
 /** The real runtime on a stand-in phone, with time in minutes from the start. */
-export class Rig {
+export class Harness {
   readonly phone: StandInPhone;
   private readonly startedAt: number;
   private latest: Runtime | null = null;

@@ -1,6 +1,6 @@
 import { recordsOf } from '../../core/state';
-import type { Hub } from '../hub';
-import { createLane, type Guard } from '../lane';
+import type { RuntimeStore } from '../runtimeStore';
+import { createReconciler, type Guard } from '../reconciler';
 import { encodeRecord } from '../storage/format';
 import {
   keyOf,
@@ -12,8 +12,8 @@ import {
 const asideKeyOf = (name: RecordName) => `${keyOf(name)}.damaged`;
 
 /** Writes each record when it changes, and no other. */
-export function keepRecords(hub: Hub, { records, damaged }: Loaded) {
-  const { storage, clock } = hub.phone;
+export function syncRecords(store: RuntimeStore, { records, damaged }: Loaded) {
+  const { storage, clock } = store.phone;
   const written = new Map<RecordName, unknown>(
     RECORD_NAMES.map(name => [name, records[name]]),
   );
@@ -22,7 +22,7 @@ export function keepRecords(hub: Hub, { records, damaged }: Loaded) {
   let shouldEraseCopies = false;
 
   async function writeChanges(guard: Guard) {
-    const wanted = recordsOf(hub.state);
+    const wanted = recordsOf(store.state);
     for (const name of RECORD_NAMES) {
       if (wanted[name] === written.get(name)) continue;
       const damagedText = damaged.get(name);
@@ -48,13 +48,13 @@ export function keepRecords(hub: Hub, { records, damaged }: Loaded) {
     }
   }
 
-  const lane = createLane(clock, {
+  const reconciler = createReconciler(clock, {
     async reconcile(guard) {
       try {
         await writeChanges(guard);
-        hub.report('isWriteFailing', false);
+        store.report('isWriteFailing', false);
       } catch (error) {
-        hub.report('isWriteFailing', true);
+        store.report('isWriteFailing', true);
         throw error;
       }
     },
@@ -66,18 +66,18 @@ export function keepRecords(hub: Hub, { records, damaged }: Loaded) {
   /** Overwrites the damaged records with what could be read of them. */
   function replaceDamaged() {
     for (const name of damaged.keys()) written.delete(name);
-    hub.report('hasDamagedRecords', false);
-    void lane.serve();
+    store.report('hasDamagedRecords', false);
+    void reconciler.run();
   }
 
-  hub.follow(() => hub.trip, lane.serve);
-  hub.follow(() => hub.state.history, lane.serve);
-  hub.follow(() => hub.state.alerts, lane.serve);
-  hub.follow(() => hub.state.settings, lane.serve);
-  void lane.serve();
+  store.follow(() => store.trip, reconciler.run);
+  store.follow(() => store.state.history, reconciler.run);
+  store.follow(() => store.state.alerts, reconciler.run);
+  store.follow(() => store.state.settings, reconciler.run);
+  void reconciler.run();
 
   return {
-    serve: lane.serve,
+    run: reconciler.run,
     replaceDamaged,
     eraseDamagedCopies() {
       shouldEraseCopies = true;

@@ -1,48 +1,48 @@
 import { bestOrigin, isFresh } from '../../core/tracking';
 import { destinationOf, trafficQuestionOf } from '../../core/trip';
-import { accuracyFor, recalculationDueAt } from '../../core/wants';
-import { askPosition, askTraffic } from '../askPhone';
-import type { Hub } from '../hub';
+import { accuracyFor, recalculationDueAt } from '../../core/schedule';
+import { askPosition, askTraffic } from '../requests';
+import type { RuntimeStore } from '../runtimeStore';
 
-export function keepRecalculating(hub: Hub) {
+export function syncRecalculation(store: RuntimeStore) {
   let attempts = 0;
 
   async function recalculate() {
     const attempt = ++attempts;
-    hub.dispatch({ type: 'attemptStarted' });
+    store.dispatch({ type: 'attemptStarted' });
     /** Null once the trip was edited, replaced or ended, or the attempt abandoned. */
     const stillRunning = () => {
-      const { running } = hub.state;
+      const { running } = store.state;
       return attempt === attempts && running?.tracking.isAsking
         ? running
         : null;
     };
 
     let running = stillRunning();
-    if (running && !isFresh(running.tracking.fix, hub.now())) {
+    if (running && !isFresh(running.tracking.fix, store.now())) {
       const fix = await askPosition(
-        hub.phone,
-        accuracyFor(running.trip, hub.now()),
+        store.phone,
+        accuracyFor(running.trip, store.now()),
       );
-      if (fix) hub.dispatch({ type: 'fixReceived', fix });
+      if (fix) store.dispatch({ type: 'fixReceived', fix });
       running = stillRunning();
     }
     if (!running) return;
 
     const { trip, tracking } = running;
     const origin = bestOrigin(tracking);
-    const isPlaced = isFresh(tracking.fix, hub.now());
+    const isPlaced = isFresh(tracking.fix, store.now());
     // Before leaving, the last known place is a fair guess. On the way it is surely wrong.
     const { answers, failure } =
       isPlaced || trip.state !== 'onMyWay'
         ? await askTraffic(
-            hub.phone,
+            store.phone,
             { origin, dest: destinationOf(trip) },
             trafficQuestionOf(trip),
           )
         : { answers: {}, failure: null };
     if (stillRunning()) {
-      hub.dispatch({
+      store.dispatch({
         type: 'attemptEnded',
         origin,
         answers,
@@ -53,9 +53,9 @@ export function keepRecalculating(hub: Hub) {
   }
 
   function recalculateIfDue() {
-    if (recalculationDueAt(hub.state) <= hub.now()) void recalculate();
+    if (recalculationDueAt(store.state) <= store.now()) void recalculate();
   }
 
-  hub.subscribe(recalculateIfDue);
+  store.subscribe(recalculateIfDue);
   recalculateIfDue();
 }

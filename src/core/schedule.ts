@@ -1,16 +1,18 @@
 import { arrivalDueAt } from './arrival';
 import { nextRecalculationAt } from './cadence';
-import type { FixAccuracy, Grants, RunningTrip } from './model';
+import type { FixAccuracy, PermissionStatus, RunningTrip } from './model';
 import type { PlannerState } from './state';
 import { LIVE_TRAFFIC_HORIZON } from './thresholds';
 import { isLeavingFarOff } from './traffic';
 import { expiryOf } from './trip';
 
-export const isLocationAllowed = (grants: Grants | null) =>
-  grants?.location === 'always' || grants?.location === 'whileInUse';
+export const isLocationAllowed = (permissionStatus: PermissionStatus | null) =>
+  permissionStatus?.location === 'always' ||
+  permissionStatus?.location === 'whileInUse';
 
-const mayFollow = ({ grants, isForeground }: PlannerState) =>
-  grants?.location === 'always' || (isForeground && isLocationAllowed(grants));
+const mayFollow = ({ permissionStatus, isForeground }: PlannerState) =>
+  permissionStatus?.location === 'always' ||
+  (isForeground && isLocationAllowed(permissionStatus));
 
 /** Days of precise location would drain the battery for nothing. */
 export function accuracyFor(trip: RunningTrip, now: number): FixAccuracy {
@@ -27,8 +29,12 @@ export const wantedWatch = (
     : null;
 
 /** Stays on while the grants are unknown: that relaunch may be what is running now. */
-export const wantsRelaunchOnMove = ({ running, grants }: PlannerState) =>
-  running !== null && (grants === null || grants.location === 'always');
+export const wantsRelaunchOnMove = ({
+  running,
+  permissionStatus,
+}: PlannerState) =>
+  running !== null &&
+  (permissionStatus === null || permissionStatus.location === 'always');
 
 export const recalculationDueAt = (state: PlannerState) =>
   state.running && mayFollow(state)

@@ -1,6 +1,6 @@
-import type { Phone } from '../api/ports';
-import { type Runtime, startRuntime } from '../runtime';
-import { answerVoice } from './voice/answerVoice';
+import type { Phone } from './api/ports';
+import { type Runtime, startRuntime } from './runtime';
+import { answerVoice } from './features/voice/answerVoice';
 
 /** Everything that must run even when the app has no window. */
 export function startApp(phone: Phone): Runtime {

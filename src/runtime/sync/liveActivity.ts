@@ -4,14 +4,14 @@ import {
   wasActivityDismissed,
 } from '../../core/activity';
 import type { RunningTrip } from '../../core/model';
-import type { Hub } from '../hub';
-import { createLane, type Guard, type Lane } from '../lane';
+import type { RuntimeStore } from '../runtimeStore';
+import { createReconciler, type Guard, type Reconciler } from '../reconciler';
 
-export function keepLiveActivity(hub: Hub): Lane {
-  const { liveActivity, clock } = hub.phone;
+export function syncLiveActivity(store: RuntimeStore): Reconciler {
+  const { liveActivity, clock } = store.phone;
   /** What the phone shows for which trip; no content means no activity. Null when unknown. */
   let shown: { tripId: string | undefined; content?: string } | null = null;
-  let lastSavedAt = hub.trip?.savedAt;
+  let lastSavedAt = store.trip?.savedAt;
 
   async function update(trip: RunningTrip, guard: Guard) {
     const state = activityStateOf(trip);
@@ -21,25 +21,25 @@ export function keepLiveActivity(hub: Hub): Lane {
   }
 
   function noteStart(trip: RunningTrip) {
-    if (hub.trip?.id === trip.id) hub.dispatch({ type: 'activityStarted' });
+    if (store.trip?.id === trip.id) store.dispatch({ type: 'activityStarted' });
   }
 
   async function adoptOrStart(trip: RunningTrip, guard: Guard) {
     // A save in the background comes from Siri, which is allowed to start one.
-    const mayStart = hub.state.isForeground || trip.savedAt !== lastSavedAt;
+    const mayStart = store.state.isForeground || trip.savedAt !== lastSavedAt;
     lastSavedAt = trip.savedAt;
     shown = null;
 
     const runningTripId = await guard(liveActivity.runningTripId());
-    if (hub.trip?.id !== trip.id) return;
+    if (store.trip?.id !== trip.id) return;
     if (runningTripId === trip.id) {
       if (trip.activityStartedAt === null) noteStart(trip);
       return update(trip, guard);
     }
 
-    const isDismissed = wasActivityDismissed(trip, hub.now());
+    const isDismissed = wasActivityDismissed(trip, store.now());
     if (isDismissed && !trip.isActivityDismissed)
-      hub.dispatch({ type: 'activityDismissed' });
+      store.dispatch({ type: 'activityDismissed' });
     const state = activityStateOf(trip);
     if (
       mayStart &&
@@ -55,12 +55,12 @@ export function keepLiveActivity(hub: Hub): Lane {
   }
 
   const mayRenew = (trip: RunningTrip) =>
-    hub.state.isForeground &&
+    store.state.isForeground &&
     shown?.content !== undefined &&
-    hasActivityRunOut(trip, hub.now());
+    hasActivityRunOut(trip, store.now());
 
   async function reconcile(guard: Guard) {
-    const { trip } = hub;
+    const { trip } = store;
     const isKnown = shown !== null && shown.tripId === trip?.id;
     if (!trip) {
       if (!isKnown) await guard(liveActivity.end());
@@ -72,17 +72,17 @@ export function keepLiveActivity(hub: Hub): Lane {
     }
   }
 
-  const lane = createLane(clock, {
+  const reconciler = createReconciler(clock, {
     reconcile,
     forget() {
       shown = null;
     },
   });
-  hub.follow(() => hub.trip, lane.serve);
-  hub.follow(
-    () => hub.state.isForeground,
-    () => hub.trip && hub.state.isForeground && lane.recheck(),
+  store.follow(() => store.trip, reconciler.run);
+  store.follow(
+    () => store.state.isForeground,
+    () => store.trip && store.state.isForeground && reconciler.recheck(),
   );
-  void lane.serve();
-  return lane;
+  void reconciler.run();
+  return reconciler;
 }
