@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { TimeSourceContext } from '../src/components/ticking';
+import { ClockContext } from '../src/components/clock';
 import { NOW } from './samples';
 
 const stoppedClock = { now: () => NOW, onTick: () => () => {} };
@@ -11,7 +11,7 @@ export function StoryFrame({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaInsetsContext value={insets}>
-        <TimeSourceContext value={stoppedClock}>{children}</TimeSourceContext>
+        <ClockContext value={stoppedClock}>{children}</ClockContext>
       </SafeAreaInsetsContext>
     </GestureHandlerRootView>
   );

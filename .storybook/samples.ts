@@ -13,7 +13,7 @@ export const REGIONAL: Regional = {
   uses24HourClock: true,
 };
 export const TWELVE_HOUR: Regional = { ...REGIONAL, uses24HourClock: false };
-export const LONG_NAMED = PLACES.reduce((a, b) =>
+export const LONG_NAMED_PLACE = PLACES.reduce((a, b) =>
   b.name.length > a.name.length ? b : a,
 );
 export const LIVE_DRIVE: Drive = {
@@ -22,12 +22,12 @@ export const LIVE_DRIVE: Drive = {
   trafficComputedAt: NOW,
 };
 
-export const ignore = () => {};
+export const doNothing = () => {};
 export const inMinutes = (minutes: number) => NOW + minutes * MINUTE;
-export const minutesEntry = (text: string, isFaulty = false) => ({
+export const minutesInput = (text: string, isInvalid = false) => ({
   text,
-  isFaulty,
-  onChange: ignore,
+  isInvalid,
+  onChange: doNothing,
 });
 
 /** With the usual drive, leaving is 38 minutes before it is due. */

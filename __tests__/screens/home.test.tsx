@@ -10,13 +10,15 @@ import { SAVE } from '../support/trips';
 
 // Every piece of text and every icon passes through these two, so they see whatever renders.
 const mockRendered = [];
-jest.mock('../../src/components/ui/Words', () => {
-  const { Words } = jest.requireActual('../../src/components/ui/Words');
-  return { Words: props => mockRendered.push(props.as) && Words(props) };
+jest.mock('../../src/components/ui/AppText', () => {
+  const { AppText } = jest.requireActual('../../src/components/ui/AppText');
+  return {
+    AppText: props => mockRendered.push(props.variant) && AppText(props),
+  };
 });
-jest.mock('../../src/components/ui/Glyph', () => {
-  const { Glyph } = jest.requireActual('../../src/components/ui/Glyph');
-  return { Glyph: props => mockRendered.push('glyph') && Glyph(props) };
+jest.mock('../../src/components/ui/AppIcon', () => {
+  const { AppIcon } = jest.requireActual('../../src/components/ui/AppIcon');
+  return { AppIcon: props => mockRendered.push('icon') && AppIcon(props) };
 });
 
 async function tick(app, seconds) {

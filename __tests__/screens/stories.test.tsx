@@ -6,8 +6,8 @@ import { StoryFrame } from '../../.storybook/StoryFrame';
 const stories = readdirSync('src', { recursive: true })
   .filter(file => file.endsWith('.stories.tsx'))
   .flatMap(file => {
-    const { default: meta, ...scenes } = require(`../../src/${file}`);
-    return Object.entries(scenes).map(([name, { args }]) => [
+    const { default: meta, ...variants } = require(`../../src/${file}`);
+    return Object.entries(variants).map(([name, { args }]) => [
       `${meta.title}: ${name}`,
       meta.component,
       { ...meta.args, ...args },

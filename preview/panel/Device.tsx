@@ -34,7 +34,7 @@ export function PermissionSection({ simulation }: SectionProps) {
       />
       <Toggle
         label="Precise"
-        isOn={permissionStatus.isLocationPrecise}
+        isChecked={permissionStatus.isLocationPrecise}
         onChange={isLocationPrecise => set({ isLocationPrecise })}
       />
       <Select
@@ -49,7 +49,7 @@ export function PermissionSection({ simulation }: SectionProps) {
       />
       <Toggle
         label="Time-sensitive"
-        isOn={permissionStatus.isTimeSensitiveOn}
+        isChecked={permissionStatus.isTimeSensitiveOn}
         onChange={isTimeSensitiveOn => set({ isTimeSensitiveOn })}
       />
       <p>When asked, allow:</p>
@@ -57,8 +57,10 @@ export function PermissionSection({ simulation }: SectionProps) {
         <Toggle
           key={step}
           label={label}
-          isOn={allows[step]}
-          onChange={isOn => simulation.act(() => (allows[step] = isOn))}
+          isChecked={allows[step]}
+          onChange={isChecked =>
+            simulation.act(() => (allows[step] = isChecked))
+          }
         />
       ))}
     </Fieldset>
@@ -86,7 +88,7 @@ export function AppSection({ simulation }: SectionProps) {
       />
       <Toggle
         label="Storage is full"
-        isOn={phone.storage.isFull}
+        isChecked={phone.storage.isFull}
         onChange={isFull =>
           simulation.act(() => (phone.storage.isFull = isFull))
         }

@@ -27,7 +27,7 @@ export function ClockSection({ simulation }: SectionProps) {
       />
       <Toggle
         label="24-hour clock"
-        isOn={phone.regional.uses24HourClock}
+        isChecked={phone.regional.uses24HourClock}
         onChange={uses24HourClock =>
           simulation.act(() => phone.setRegional({ uses24HourClock }))
         }

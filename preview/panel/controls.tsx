@@ -64,17 +64,17 @@ export function Select<Value extends string | number>({
 
 export const Toggle = ({
   label,
-  isOn,
+  isChecked,
   onChange,
 }: {
   label: string;
-  isOn: boolean;
-  onChange(isOn: boolean): void;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
 }) => (
   <label>
     <input
       type="checkbox"
-      checked={isOn}
+      checked={isChecked}
       onChange={event => onChange(event.target.checked)}
     />{' '}
     {label}

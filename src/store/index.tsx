@@ -6,53 +6,55 @@ import {
   useMemo,
 } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { TimeSourceContext } from '../components/ticking';
+import { ClockContext } from '../components/clock';
 import type { Runtime, Snapshot } from '../runtime';
 import { createTicker } from './ticker';
 
-const MirrorContext = createContext<{
+const RuntimeContext = createContext<{
   runtime: Runtime;
-  mirror: StoreApi<Snapshot>;
+  store: StoreApi<Snapshot>;
 } | null>(null);
 
-export function RuntimeMirror({
+export function RuntimeProvider({
   runtime,
   children,
 }: {
   runtime: Runtime;
   children: ReactNode;
 }) {
-  const link = useMemo(
-    () => ({ runtime, mirror: createStore(runtime.snapshot) }),
+  const context = useMemo(
+    () => ({ runtime, store: createStore(runtime.snapshot) }),
     [runtime],
   );
   const ticker = useMemo(() => createTicker(runtime), [runtime]);
 
   useEffect(() => {
-    link.mirror.setState(link.runtime.snapshot());
-    return link.runtime.subscribe(snapshot => link.mirror.setState(snapshot));
-  }, [link]);
+    context.store.setState(context.runtime.snapshot());
+    return context.runtime.subscribe(snapshot =>
+      context.store.setState(snapshot),
+    );
+  }, [context]);
 
   return (
-    <MirrorContext value={link}>
-      <TimeSourceContext value={ticker}>{children}</TimeSourceContext>
-    </MirrorContext>
+    <RuntimeContext value={context}>
+      <ClockContext value={ticker}>{children}</ClockContext>
+    </RuntimeContext>
   );
 }
 
-function useLink() {
-  const link = useContext(MirrorContext);
-  if (!link) throw new Error('No RuntimeMirror above this component');
-  return link;
+function useRuntimeContext() {
+  const context = useContext(RuntimeContext);
+  if (!context) throw new Error('No RuntimeProvider above this component');
+  return context;
 }
 
-export function useMirror<Field extends keyof Snapshot>(
+export function useRuntimeState<Field extends keyof Snapshot>(
   field: Field,
 ): Snapshot[Field] {
-  return useStore(useLink().mirror, snapshot => snapshot[field]);
+  return useStore(useRuntimeContext().store, snapshot => snapshot[field]);
 }
 
-export const useCommands = () => useLink().runtime.commands;
+export const useCommands = () => useRuntimeContext().runtime.commands;
 
 /** For handlers that need the state as it is after an await. */
-export const useLatestSnapshot = () => useLink().runtime.snapshot;
+export const useGetSnapshot = () => useRuntimeContext().runtime.snapshot;

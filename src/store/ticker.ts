@@ -1,37 +1,36 @@
-import type { TimeSource } from '../components/ticking';
+import type { TickingClock } from '../components/clock';
 import { SECOND } from '../core/time/units';
 import type { Runtime } from '../runtime';
 
 /** One timer for every clock on screen. It runs only while the app is open and someone listens. */
-export function createTicker(runtime: Runtime): TimeSource {
+export function createTicker(runtime: Runtime): TickingClock {
   const listeners = new Set<() => void>();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let stopFollowing: (() => void) | undefined;
+  let stopListening: (() => void) | undefined;
 
-  function arm() {
+  function schedule() {
     clearTimeout(timer);
     if (listeners.size > 0 && runtime.snapshot().isForeground) {
-      timer = setTimeout(tellListeners, SECOND - (runtime.now() % SECOND));
+      timer = setTimeout(notify, SECOND - (runtime.now() % SECOND));
     }
   }
 
-  function tellListeners() {
+  function notify() {
     if (runtime.snapshot().isForeground)
       listeners.forEach(listener => listener());
-    arm();
+    schedule();
   }
 
   return {
     now: runtime.now,
     onTick(listener) {
-      if (listeners.size === 0)
-        stopFollowing = runtime.subscribe(tellListeners);
+      if (listeners.size === 0) stopListening = runtime.subscribe(notify);
       listeners.add(listener);
-      arm();
+      schedule();
       return () => {
         listeners.delete(listener);
-        if (listeners.size === 0) stopFollowing?.();
-        arm();
+        if (listeners.size === 0) stopListening?.();
+        schedule();
       };
     },
   };

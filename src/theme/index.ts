@@ -1,6 +1,11 @@
-export { type GlyphName, glyphs } from './glyphs';
-export { hue, phaseLooks, type TintName, tints } from './hues';
-export { cornerRadius, FADE_MS, gap, heights } from './metrics';
+export { type IconName, icons } from './icons';
+export {
+  appColors,
+  phaseStyles,
+  statusColors,
+  type StatusVariant,
+} from './colors';
+export { FADE_MS, heights, radii, space } from './metrics';
 export { useIsTextLarge } from './largeText';
-export { typeStyle, useTextScale } from './textScale';
-export { type TypeRole, typeRoles } from './type';
+export { textStyle, useFontScale } from './fontScale';
+export { type TextVariant, textVariants } from './typography';

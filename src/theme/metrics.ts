@@ -1,16 +1,16 @@
-export const gap = {
-  hair: 4,
-  tight: 8,
+export const space = {
+  xs: 4,
+  sm: 8,
   list: 10,
-  usual: 16,
-  wide: 24,
-  roomy: 32,
+  md: 16,
+  lg: 24,
+  xl: 32,
 } as const;
-export const cornerRadius = {
-  tag: 8,
-  control: 12,
-  panel: 16,
-  sheet: 20,
+export const radii = {
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
 } as const;
-export const heights = { target: 44, button: 52 } as const;
+export const heights = { touchTarget: 44, button: 52 } as const;
 export const FADE_MS = 240;

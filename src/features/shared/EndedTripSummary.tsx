@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { TintedTag, Words } from '../../components/ui';
+import { AppText, Tag } from '../../components/ui';
 import type { EndedTrip } from '../../core/model';
 import { minutesText } from '../../core/time/wording';
-import { gap, hue, type TintName } from '../../theme';
+import { appColors, space, type StatusVariant } from '../../theme';
 
 export function outcomeOf({ state, outcomeMinutesEarly: early }: EndedTrip): {
   text: string;
-  tint: TintName;
+  variant: StatusVariant;
 } {
-  if (state === 'cancelled') return { text: 'Cancelled', tint: 'plain' };
-  if (state === 'expired') return { text: 'Expired', tint: 'caution' };
-  if (!early) return { text: 'Arrived on time', tint: 'good' };
+  if (state === 'cancelled') return { text: 'Cancelled', variant: 'neutral' };
+  if (state === 'expired') return { text: 'Expired', variant: 'warning' };
+  if (!early) return { text: 'Arrived on time', variant: 'success' };
   return early > 0
-    ? { text: `Arrived ${minutesText(early)} early`, tint: 'good' }
-    : { text: `Arrived ${minutesText(-early)} late`, tint: 'alarm' };
+    ? { text: `Arrived ${minutesText(early)} early`, variant: 'success' }
+    : { text: `Arrived ${minutesText(-early)} late`, variant: 'error' };
 }
 
 export function EndedTripSummary({
@@ -25,22 +25,22 @@ export function EndedTripSummary({
 }) {
   return (
     <View style={styles.summary}>
-      <Words as="value">{trip.destinationName}</Words>
+      <AppText variant="bodyLargeBold">{trip.destinationName}</AppText>
       <View style={styles.facts}>
-        <Words color={hue.softInk}>Due {deadlineText}</Words>
-        <TintedTag {...outcomeOf(trip)} />
+        <AppText color={appColors.textSecondary}>Due {deadlineText}</AppText>
+        <Tag {...outcomeOf(trip)} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, gap: gap.hair },
+  summary: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: gap.tight,
-    rowGap: gap.hair,
+    columnGap: space.sm,
+    rowGap: space.xs,
   },
 });

@@ -1,14 +1,14 @@
-import { TypedField } from '../../components/ui';
+import { TextField } from '../../components/ui';
 import { MINUTE_LIMITS } from '../../core/thresholds';
 import type { MinutesField } from '../../core/validation';
 
-export interface MinutesEntry {
+export interface MinutesInputState {
   text: string;
-  isFaulty: boolean;
+  isInvalid: boolean;
   onChange(text: string): void;
 }
 
-const FIELD_GLYPHS = {
+const FIELD_ICONS = {
   bufferMin: 'parking',
   warningMin: 'bell',
   manualDriveMin: 'car',
@@ -17,19 +17,21 @@ const FIELD_GLYPHS = {
 interface MinutesInputProps {
   field: MinutesField;
   label: string;
-  entry: MinutesEntry;
+  input: MinutesInputState;
 }
 
-export function MinutesInput({ field, label, entry }: MinutesInputProps) {
+export function MinutesInput({ field, label, input }: MinutesInputProps) {
   const { min, max } = MINUTE_LIMITS[field];
   return (
-    <TypedField
+    <TextField
       label={label}
-      glyph={FIELD_GLYPHS[field]}
-      value={entry.text}
-      onChangeText={entry.onChange}
+      icon={FIELD_ICONS[field]}
+      value={input.text}
+      onChangeText={input.onChange}
       error={
-        entry.isFaulty ? `Enter whole minutes from ${min} to ${max}` : undefined
+        input.isInvalid
+          ? `Enter whole minutes from ${min} to ${max}`
+          : undefined
       }
       placeholder={`${min} to ${max}`}
       inputMode="numeric"

@@ -1,7 +1,7 @@
-import { NoticeBox } from '../../components/ui';
+import { Banner } from '../../components/ui';
 import { NOTICES } from './notices';
 
 export function WriteFailureNotice() {
-  const { text, tint } = NOTICES.writeFailing;
-  return <NoticeBox text={text} tint={tint} />;
+  const { text, variant } = NOTICES.writeFailing;
+  return <Banner text={text} variant={variant} />;
 }

@@ -1,70 +1,75 @@
 import { isLocationAllowed } from '../../core/schedule';
 import type { Snapshot } from '../../runtime';
-import type { GlyphName, TintName } from '../../theme';
+import type { IconName, StatusVariant } from '../../theme';
 
-export type Remedy =
-  'openSettings' | 'askPermissions' | 'retry' | 'acceptDamage';
+export type NoticeAction =
+  'openSettings' | 'requestPermissions' | 'retry' | 'acceptDamage';
 
-export const REMEDY_LABELS: Record<Remedy, string> = {
+export const NOTICE_ACTION_LABELS: Record<NoticeAction, string> = {
   openSettings: 'Open Settings',
-  askPermissions: 'Allow',
+  requestPermissions: 'Allow',
   retry: 'Try again',
   acceptDamage: 'OK',
 };
 
 const notice = (
-  tint: TintName,
-  glyph: GlyphName,
-  remedy: Remedy,
+  variant: StatusVariant,
+  icon: IconName,
+  action: NoticeAction,
   text: string,
-) => ({ tint, glyph, remedy, text });
+) => ({ variant, icon, action, text });
 
 const NO_ALERTS = 'Notifications are off, so no alerts will fire.';
 const NO_LOCATION =
   "Location is off, so the leave time won't follow you or the traffic.";
 
 export const NOTICES = {
-  notificationsDenied: notice('alarm', 'bellOff', 'openSettings', NO_ALERTS),
+  notificationsDenied: notice('error', 'bellOff', 'openSettings', NO_ALERTS),
   notificationsNotAsked: notice(
-    'alarm',
+    'error',
     'bellOff',
-    'askPermissions',
+    'requestPermissions',
     NO_ALERTS,
   ),
   alertRefused: notice(
-    'alarm',
+    'error',
     'bellOff',
     'retry',
     "iOS didn't accept an alert, so it may not fire. The app keeps trying.",
   ),
   writeFailing: notice(
-    'alarm',
-    'caution',
+    'error',
+    'warning',
     'retry',
     "Your last change isn't stored yet. Free some space; the app keeps trying.",
   ),
   damagedRecords: notice(
-    'alarm',
-    'caution',
+    'error',
+    'warning',
     'acceptDamage',
     "Some saved data was damaged and couldn't be read. Alerts already set will still fire.",
   ),
   timeSensitiveOff: notice(
-    'caution',
+    'warning',
     'bell',
     'openSettings',
     'Time Sensitive Notifications are off, so a Focus can silence the leave alert.',
   ),
-  locationDenied: notice('caution', 'locate', 'openSettings', NO_LOCATION),
-  locationNotAsked: notice('caution', 'locate', 'askPermissions', NO_LOCATION),
+  locationDenied: notice('warning', 'locate', 'openSettings', NO_LOCATION),
+  locationNotAsked: notice(
+    'warning',
+    'locate',
+    'requestPermissions',
+    NO_LOCATION,
+  ),
   alwaysDenied: notice(
-    'caution',
+    'warning',
     'locate',
     'openSettings',
     'The leave time only updates while the app is open. Set Location to Always.',
   ),
   approximateLocation: notice(
-    'caution',
+    'warning',
     'locate',
     'openSettings',
     'Precise Location is off, so the drive time is rough and arrival goes unnoticed.',
@@ -73,7 +78,7 @@ export const NOTICES = {
 
 export type NoticeId = keyof typeof NOTICES;
 
-type Facts = Pick<
+type NoticeInputs = Pick<
   Snapshot,
   | 'trip'
   | 'permissionStatus'
@@ -85,8 +90,8 @@ type Facts = Pick<
 export function noticesFor({
   trip,
   permissionStatus,
-  ...faults
-}: Facts): NoticeId[] {
+  ...failures
+}: NoticeInputs): NoticeId[] {
   const forLocation = trip ? permissionStatus : null;
   // On the way there are no alerts left to miss.
   const forAlerts = trip?.state === 'onMyWay' ? null : forLocation;
@@ -96,9 +101,9 @@ export function noticesFor({
     notificationsDenied: forAlerts?.notifications === 'denied',
     notificationsNotAsked: forAlerts?.notifications === 'notAsked',
     alertRefused:
-      faults.isAlertRefused && (areAlertsOn || permissionStatus === null),
-    writeFailing: faults.isWriteFailing,
-    damagedRecords: faults.hasDamagedRecords,
+      failures.isAlertRefused && (areAlertsOn || permissionStatus === null),
+    writeFailing: failures.isWriteFailing,
+    damagedRecords: failures.hasDamagedRecords,
     timeSensitiveOff: areAlertsOn && !forAlerts.isTimeSensitiveOn,
     locationDenied: forLocation?.location === 'denied',
     locationNotAsked: forLocation?.location === 'notAsked',

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { MapsApp } from '../../core/model';
-import { useCommands, useMirror } from '../../store';
+import { useCommands, useRuntimeState } from '../../store';
 
 export function useInstalledMapsApps(): MapsApp[] {
   const commands = useCommands();
-  const isForeground = useMirror('isForeground');
+  const isForeground = useRuntimeState('isForeground');
   const [apps, setApps] = useState<MapsApp[]>(['apple']);
 
   useEffect(() => {

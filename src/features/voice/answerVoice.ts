@@ -10,12 +10,15 @@ import * as speech from './speech';
 /** The phone gives up on a voice request after 20 seconds, launch and storing included. */
 const TIME_TO_SAVE = 15 * SECOND;
 
-const termsOf = (runtime: Runtime, replacesTripId: string | undefined) => ({
+const saveOptionsFor = (
+  runtime: Runtime,
+  replacesTripId: string | undefined,
+) => ({
   replacesTripId,
   giveUpAt: runtime.now() + TIME_TO_SAVE,
 });
 
-function wordSave(
+function replyToSave(
   runtime: Runtime,
   result: SaveResult | Unavailable,
 ): VoiceReply {
@@ -48,9 +51,9 @@ async function startTrip(
   { place, deadline, replaceTripId }: Extract<VoiceRequest, { kind: 'start' }>,
 ): Promise<VoiceReply> {
   const { commands } = runtime;
-  const terms = termsOf(runtime, replaceTripId);
-  const fault = validateDeadline(deadline, runtime.now());
-  if (fault) return speech.askDeadlineAgain(fault);
+  const options = saveOptionsFor(runtime, replaceTripId);
+  const error = validateDeadline(deadline, runtime.now());
+  if (error) return speech.askDeadlineAgain(error);
   await commands.catchUp();
   // No use searching, or asking to replace a trip, when no trip can follow.
   const snapshot = runtime.snapshot();
@@ -74,9 +77,9 @@ async function startTrip(
     bufferMin: snapshot.settings.defaultBufferMin,
     warningMin: snapshot.settings.defaultWarningMin,
     createdVia: 'voice',
-    ...terms,
+    ...options,
   });
-  return wordSave(runtime, result);
+  return replyToSave(runtime, result);
 }
 
 export async function answerVoice(
@@ -86,11 +89,11 @@ export async function answerVoice(
   const { commands } = runtime;
   if (request.kind === 'start') return startTrip(runtime, request);
   if (request.kind === 'returnHere') {
-    return wordSave(
+    return replyToSave(
       runtime,
       await commands.returnHere(
         request.deadline,
-        termsOf(runtime, request.replaceTripId),
+        saveOptionsFor(runtime, request.replaceTripId),
       ),
     );
   }
@@ -98,7 +101,7 @@ export async function answerVoice(
   const result = await (request.kind === 'cancel'
     ? commands.cancelTrip()
     : commands.markOnMyWay());
-  if (result.kind !== 'done') return wordSave(runtime, result);
+  if (result.kind !== 'done') return replyToSave(runtime, result);
   return request.kind === 'cancel'
     ? speech.say(`I've cancelled your trip to ${result.trip.destinationName}.`)
     : speech.sayOnTheWay(result.trip, runtime.snapshot(), runtime.now());

@@ -37,10 +37,10 @@ const DEADLINE_PROBLEMS: Record<DeadlineError, string> = {
   tooFar: `That is more than ${FURTHEST_DEADLINE / DAY} days away.`,
 };
 
-export const askDeadlineAgain = (fault: DeadlineError): VoiceReply => ({
+export const askDeadlineAgain = (error: DeadlineError): VoiceReply => ({
   kind: 'askAgain',
   field: 'deadline',
-  speech: `${DEADLINE_PROBLEMS[fault]} By when?`,
+  speech: `${DEADLINE_PROBLEMS[error]} By when?`,
 });
 
 export const sayMapsFailed = (failure: RecalculationFailure | null) =>

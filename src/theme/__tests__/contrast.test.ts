@@ -1,4 +1,4 @@
-import { hue, phaseLooks, tints } from '..';
+import { appColors, phaseStyles, statusColors } from '..';
 
 function luminance(hex) {
   const [red, green, blue] = hex
@@ -11,13 +11,23 @@ function luminance(hex) {
 }
 
 test.each([
-  ...Object.values(phaseLooks),
-  ...Object.values(tints),
-  ...[hue.page, hue.paper].flatMap(fill =>
-    [hue.ink, hue.softInk, hue.action, hue.alarm].map(ink => ({ fill, ink })),
+  ...Object.values(phaseStyles),
+  ...Object.values(statusColors),
+  ...[appColors.background, appColors.surface].flatMap(background =>
+    [
+      appColors.text,
+      appColors.textSecondary,
+      appColors.primary,
+      appColors.error,
+    ].map(foreground => ({ background, foreground })),
   ),
-  { fill: hue.marker, ink: hue.ink },
-])('$ink on $fill has a contrast of 4.5 or more', ({ fill, ink }) => {
-  const [dark, light] = [luminance(fill), luminance(ink)].sort((a, b) => a - b);
-  expect((light + 0.05) / (dark + 0.05)).toBeGreaterThanOrEqual(4.5);
-});
+  { background: appColors.highlight, foreground: appColors.text },
+])(
+  '$foreground on $background has a contrast of 4.5 or more',
+  ({ background, foreground }) => {
+    const [dark, light] = [luminance(background), luminance(foreground)].sort(
+      (a, b) => a - b,
+    );
+    expect((light + 0.05) / (dark + 0.05)).toBeGreaterThanOrEqual(4.5);
+  },
+);

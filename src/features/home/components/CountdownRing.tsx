@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useTicking } from '../../../components/ticking';
-import { typeRoles, useTextScale } from '../../../theme';
+import { useClockSelector } from '../../../components/clock';
+import { textVariants, useFontScale } from '../../../theme';
 
 const SIZE = 214;
 const STROKE = 10;
@@ -29,8 +29,8 @@ export function CountdownRing({
   children,
 }: CountdownRingProps) {
   const size =
-    SIZE * Math.min(useTextScale(), typeRoles.countdown.ceiling ?? 1);
-  const length = useTicking(now =>
+    SIZE * Math.min(useFontScale(), textVariants.countdown.maxScale ?? 1);
+  const length = useClockSelector(now =>
     now >= to
       ? 0
       : Math.ceil(ROUND * Math.min(1, (to - now) / Math.max(1, to - from))),

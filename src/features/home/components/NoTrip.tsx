@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
-import { ActionButton, BlankSlate, Paper, Words } from '../../../components/ui';
+import { AppButton, AppText, EmptyView, Surface } from '../../../components/ui';
 import type { EndedTrip, Regional } from '../../../core/model';
 import type { StorageStatus } from '../../../runtime/runtimeStore';
-import { hue } from '../../../theme';
+import { appColors } from '../../../theme';
 import { EndedTripSummary } from '../../shared/EndedTripSummary';
 import { useMomentText } from '../../shared/useMomentText';
 
@@ -24,46 +24,48 @@ export function NoTrip({
   const moment = useMomentText(regional);
   switch (storageStatus) {
     case 'loading':
-      return <ActivityIndicator aria-label="Loading" color={hue.action} />;
+      return (
+        <ActivityIndicator aria-label="Loading" color={appColors.primary} />
+      );
     case 'unreadable':
       return (
-        <BlankSlate
-          glyph="caution"
+        <EmptyView
+          icon="warning"
           title="Can't read your trips"
-          line="Nothing has been changed, and alerts already set will still fire."
+          description="Nothing has been changed, and alerts already set will still fire."
         >
-          <ActionButton label="Try again" onPress={onRetry} />
-        </BlankSlate>
+          <AppButton label="Try again" onPress={onRetry} />
+        </EmptyView>
       );
     case 'fromNewerVersion':
       return (
-        <BlankSlate
-          glyph="caution"
+        <EmptyView
+          icon="warning"
           title="Update Leave Time"
-          line="A newer version saved your trips. They are untouched, and alerts already set will still fire."
+          description="A newer version saved your trips. They are untouched, and alerts already set will still fire."
         />
       );
     case 'ready':
       return (
         <>
           {lastTrip && (
-            <Paper>
-              <Words as="label" color={hue.softInk}>
+            <Surface>
+              <AppText variant="label" color={appColors.textSecondary}>
                 Last trip
-              </Words>
+              </AppText>
               <EndedTripSummary
                 trip={lastTrip}
                 deadlineText={moment(lastTrip.deadline)}
               />
-            </Paper>
+            </Surface>
           )}
-          <BlankSlate
-            glyph="clock"
+          <EmptyView
+            icon="clock"
             title="When must I leave?"
-            line="Say where and by when, and hear when to go."
+            description="Say where and by when, and hear when to go."
           >
-            <ActionButton label="New trip" glyph="plus" onPress={onNewTrip} />
-          </BlankSlate>
+            <AppButton label="New trip" icon="plus" onPress={onNewTrip} />
+          </EmptyView>
         </>
       );
   }

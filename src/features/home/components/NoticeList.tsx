@@ -1,27 +1,27 @@
-import { NoticeBox } from '../../../components/ui';
+import { Banner } from '../../../components/ui';
 import {
+  NOTICE_ACTION_LABELS,
+  type NoticeAction,
   type NoticeId,
   NOTICES,
-  type Remedy,
-  REMEDY_LABELS,
 } from '../../shared/notices';
 
 export function NoticeList({
   ids,
-  onRemedy,
+  onAction,
 }: {
   ids: NoticeId[];
-  onRemedy(remedy: Remedy): void;
+  onAction(action: NoticeAction): void;
 }) {
   return ids.map(id => {
-    const { remedy, ...notice } = NOTICES[id];
+    const { action, ...notice } = NOTICES[id];
     return (
-      <NoticeBox
+      <Banner
         key={id}
         {...notice}
-        wayOut={{
-          label: REMEDY_LABELS[remedy],
-          onPress: () => onRemedy(remedy),
+        action={{
+          label: NOTICE_ACTION_LABELS[action],
+          onPress: () => onAction(action),
         }}
       />
     );

@@ -3,63 +3,71 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { Glyph, Words } from '../../../components/ui';
+import { AppIcon, AppText } from '../../../components/ui';
 import { shownEta } from '../../../core/leaveTime';
 import { phaseSpan } from '../../../core/phases';
 import { clockText } from '../../../core/time/wording';
-import { FADE_MS, gap, phaseLooks } from '../../../theme';
+import { FADE_MS, phaseStyles, space } from '../../../theme';
 import { CountdownRing } from './CountdownRing';
-import { PhaseVerdict } from './PhaseVerdict';
-import { RingFigure, TickingFigure } from './RingFigure';
+import { PhaseStatus } from './PhaseStatus';
+import { CountdownLabel, RingLabel } from './RingLabel';
 import { StaleNote, type TrafficProps } from './StaleNote';
 
 /** How far the details card rides up over this one. */
 export const OVERLAP = 20;
 
 export function PhaseCard({ trip, failure, regional }: TrafficProps) {
-  const { fill, ink, word, glyph } = phaseLooks[trip.state];
-  const fading = useAnimatedStyle(() => ({
-    backgroundColor: withTiming(fill, { duration: FADE_MS }),
+  const { background, foreground, label, icon } = phaseStyles[trip.state];
+  const animatedStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(background, { duration: FADE_MS }),
   }));
   const span = phaseSpan(trip);
 
   return (
-    <Animated.View testID="phase-card" style={[styles.card, fading]}>
+    <Animated.View testID="phase-card" style={[styles.card, animatedStyle]}>
       <View style={styles.group}>
         <View style={styles.phase}>
-          <Glyph name={glyph} color={ink} size={22} />
-          <Words as="title" role="heading" color={ink}>
-            {word}
-          </Words>
+          <AppIcon name={icon} color={foreground} size={22} />
+          <AppText variant="title" role="heading" color={foreground}>
+            {label}
+          </AppText>
         </View>
-        <Words as="value" color={ink} isCentred>
+        <AppText variant="bodyLargeBold" color={foreground} isCentred>
           {trip.destinationName}
-        </Words>
+        </AppText>
       </View>
 
-      <CountdownRing span={span} color={ink}>
+      <CountdownRing span={span} color={foreground}>
         {trip.state === 'relax' && (
-          <TickingFigure to={span.to} note="until you get ready" color={ink} />
+          <CountdownLabel
+            to={span.to}
+            caption="until you get ready"
+            color={foreground}
+          />
         )}
         {trip.state === 'getReady' && (
-          <TickingFigure to={span.to} note="until you leave" color={ink} />
+          <CountdownLabel
+            to={span.to}
+            caption="until you leave"
+            color={foreground}
+          />
         )}
         {trip.state === 'leave' && (
-          <Words as="countdown" color={ink} isCentred>
+          <AppText variant="countdown" color={foreground} isCentred>
             {'Leave\nnow'}
-          </Words>
+          </AppText>
         )}
         {trip.etaAt !== null && (
-          <RingFigure
-            figure={clockText(shownEta(trip.etaAt), regional)}
-            note="expected arrival"
-            color={ink}
+          <RingLabel
+            value={clockText(shownEta(trip.etaAt), regional)}
+            caption="expected arrival"
+            color={foreground}
           />
         )}
       </CountdownRing>
 
       <View style={styles.group}>
-        <PhaseVerdict trip={trip} regional={regional} color={ink} />
+        <PhaseStatus trip={trip} regional={regional} color={foreground} />
         <StaleNote trip={trip} failure={failure} regional={regional} />
       </View>
     </Animated.View>
@@ -69,10 +77,10 @@ export function PhaseCard({ trip, failure, regional }: TrafficProps) {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    gap: gap.list,
-    padding: gap.usual,
-    paddingBottom: gap.usual + OVERLAP,
+    gap: space.list,
+    padding: space.md,
+    paddingBottom: space.md + OVERLAP,
   },
-  group: { alignSelf: 'stretch', alignItems: 'center', gap: gap.hair },
-  phase: { flexDirection: 'row', alignItems: 'center', gap: gap.tight },
+  group: { alignSelf: 'stretch', alignItems: 'center', gap: space.xs },
+  phase: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -1,5 +1,5 @@
-import { useTicking } from '../../../components/ticking';
-import { TintedTag } from '../../../components/ui';
+import { useClockSelector } from '../../../components/clock';
+import { Tag } from '../../../components/ui';
 import { driveMinutes } from '../../../core/leaveTime';
 import type { Regional, RunningTrip } from '../../../core/model';
 import {
@@ -21,7 +21,7 @@ const CAUSES: Partial<Record<RecalculationFailure, string>> = {
 
 export function StaleNote({ trip, failure, regional }: TrafficProps) {
   const moment = useMomentText(regional);
-  const isStale = useTicking(now => isTrafficStale(trip, failure, now));
+  const isStale = useClockSelector(now => isTrafficStale(trip, failure, now));
   if (!isStale) return null;
 
   const cause = failure && CAUSES[failure];
@@ -33,9 +33,9 @@ export function StaleNote({ trip, failure, regional }: TrafficProps) {
     failure === 'noPosition' && trip.state !== 'onMyWay';
   const effect = isTimedFromLastPlace ? 'Timed from where you last were' : note;
   return (
-    <TintedTag
-      tint="caution"
-      glyph="caution"
+    <Tag
+      variant="warning"
+      icon="warning"
       text={cause ? `${cause}\n${effect}` : effect}
     />
   );

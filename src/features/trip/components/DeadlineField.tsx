@@ -1,39 +1,44 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useTicking, useTimeSource } from '../../../components/ticking';
-import { FieldFrame, Glyph, Tappable, Words } from '../../../components/ui';
+import { useClock, useClockSelector } from '../../../components/clock';
+import {
+  AppIcon,
+  AppPressable,
+  AppText,
+  FormField,
+} from '../../../components/ui';
 import type { Regional } from '../../../core/model';
 import { FURTHEST_DEADLINE } from '../../../core/thresholds';
 import { nextHalfHour } from '../../../core/time/deadlines';
 import { DAY } from '../../../core/time/units';
 import { clockText, dayText } from '../../../core/time/wording';
 import type { DeadlineError } from '../../../core/validation';
-import { gap, hue } from '../../../theme';
-import { DeadlineWheel } from './DeadlineWheel';
+import { appColors, space } from '../../../theme';
+import { DeadlinePicker } from './DeadlinePicker';
 
-const FAULT_TEXTS: Record<DeadlineError, string> = {
+const ERROR_MESSAGES: Record<DeadlineError, string> = {
   missing: 'Choose when you must arrive',
   past: 'The deadline must be later than now',
   tooFar: `The deadline must be within ${FURTHEST_DEADLINE / DAY} days`,
 };
 
-export interface DeadlineEntry {
+export interface DeadlineInputState {
   value: number | null;
-  fault?: DeadlineError;
+  error?: DeadlineError;
   onChange(deadline: number): void;
 }
 
 export function DeadlineField({
-  entry,
+  input,
   regional,
 }: {
-  entry: DeadlineEntry;
+  input: DeadlineInputState;
   regional: Regional;
 }) {
-  const { value, fault, onChange } = entry;
-  const { now } = useTimeSource();
+  const { value, error, onChange } = input;
+  const { now } = useClock();
   const [isOpen, setOpen] = useState(false);
-  const day = useTicking(instant =>
+  const day = useClockSelector(instant =>
     value === null ? null : dayText(value, instant, regional),
   );
   const text =
@@ -46,38 +51,38 @@ export function DeadlineField({
   }
 
   return (
-    <FieldFrame
+    <FormField
       label="Arrive by"
-      error={fault && FAULT_TEXTS[fault]}
+      error={error && ERROR_MESSAGES[error]}
       isActive={isOpen}
     >
-      <Tappable
+      <AppPressable
         label={`Arrive by, ${text}`}
         aria-expanded={isOpen}
         onPress={toggle}
         style={styles.row}
       >
-        <Words
-          as={value === null ? 'prompt' : 'value'}
-          color={value === null ? hue.softInk : hue.ink}
+        <AppText
+          variant={value === null ? 'bodyLarge' : 'bodyLargeBold'}
+          color={value === null ? appColors.textSecondary : appColors.text}
           style={styles.text}
         >
           {text}
-        </Words>
-        <Glyph name="calendar" />
-      </Tappable>
+        </AppText>
+        <AppIcon name="calendar" />
+      </AppPressable>
       {isOpen && value !== null && (
-        <DeadlineWheel
+        <DeadlinePicker
           value={value}
           timeZone={regional.timeZone}
           onChange={onChange}
         />
       )}
-    </FieldFrame>
+    </FormField>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: gap.tight },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   text: { flex: 1 },
 });

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
-  FieldFrame,
-  Glyph,
-  NoticeBox,
-  Tappable,
-  TypedField,
-  Words,
+  AppIcon,
+  AppPressable,
+  AppText,
+  Banner,
+  FormField,
+  TextField,
 } from '../../../components/ui';
 import type { FoundPlace } from '../../../core/model';
 import { LONGEST_SEARCH } from '../../../core/thresholds';
 import type { SearchResult } from '../../../runtime/commands/places';
-import { gap, hue } from '../../../theme';
+import { appColors, space } from '../../../theme';
 
-const MOST_SHOWN = 8;
+const MAX_RESULTS = 8;
 
-export interface PlaceEntry {
+export interface PlaceInputState {
   text: string;
   place: FoundPlace | null;
   /** Null when there is nothing to search for. */
@@ -35,29 +35,34 @@ interface PlaceButtonProps {
 
 function PlaceButton({ label, place, isResult, onPress }: PlaceButtonProps) {
   return (
-    <Tappable
+    <AppPressable
       label={label}
       onPress={onPress}
       style={[styles.place, isResult && styles.result]}
     >
       <View style={styles.names}>
-        <Words as="value" color={isResult ? hue.action : hue.ink}>
+        <AppText
+          variant="bodyLargeBold"
+          color={isResult ? appColors.primary : appColors.text}
+        >
           {place.name}
-        </Words>
-        {!!place.address && <Words color={hue.softInk}>{place.address}</Words>}
+        </AppText>
+        {!!place.address && (
+          <AppText color={appColors.textSecondary}>{place.address}</AppText>
+        )}
       </View>
-      <Glyph name="pin" />
-    </Tappable>
+      <AppIcon name="pin" />
+    </AppPressable>
   );
 }
 
 const Status = ({ text }: { text: string }) => (
-  <Words role="status" color={hue.softInk} style={styles.status}>
+  <AppText role="status" color={appColors.textSecondary} style={styles.status}>
     {text}
-  </Words>
+  </AppText>
 );
 
-function SearchOutcome({ search, onChoose, onRetry }: PlaceEntry) {
+function SearchResults({ search, onChoose, onRetry }: PlaceInputState) {
   if (!search) return null;
   if (search.kind === 'searching') return <Status text="Searching…" />;
   if (search.kind === 'tooLong')
@@ -70,16 +75,16 @@ function SearchOutcome({ search, onChoose, onRetry }: PlaceEntry) {
         ? 'Apple Maps is busy; wait a moment'
         : "Can't search; check connection";
     return (
-      <NoticeBox
-        tint="caution"
+      <Banner
+        variant="warning"
         text={text}
-        wayOut={{ label: 'Try again', onPress: onRetry }}
+        action={{ label: 'Try again', onPress: onRetry }}
       />
     );
   }
   if (search.places.length === 0)
     return <Status text="Nothing found. Try the street and town." />;
-  return search.places.slice(0, MOST_SHOWN).map((place, index) => (
+  return search.places.slice(0, MAX_RESULTS).map((place, index) => (
     <PlaceButton
       key={index}
       isResult
@@ -96,12 +101,12 @@ function SearchOutcome({ search, onChoose, onRetry }: PlaceEntry) {
 /** A search box, until a place is chosen; then that place, whole, so that a wrong one shows. */
 export function PlaceField({
   label,
-  entry,
+  input,
 }: {
   label: string;
-  entry: PlaceEntry;
+  input: PlaceInputState;
 }) {
-  const { place, text, error, onChangeText } = entry;
+  const { place, text, error, onChangeText } = input;
   const [wasReopened, setReopened] = useState(false);
 
   if (place) {
@@ -110,19 +115,19 @@ export function PlaceField({
       onChangeText(place.name);
     };
     return (
-      <FieldFrame label={label}>
+      <FormField label={label}>
         <PlaceButton
           label={`${label}, ${place.name}, ${place.address}. Change`}
           place={place}
           onPress={reopen}
         />
-      </FieldFrame>
+      </FormField>
     );
   }
   return (
-    <TypedField
+    <TextField
       label={label}
-      glyph="search"
+      icon="search"
       placeholder="Place or address"
       enterKeyHint="search"
       autoFocus={wasReopened}
@@ -131,8 +136,8 @@ export function PlaceField({
       error={error}
       onChangeText={onChangeText}
     >
-      <SearchOutcome {...entry} />
-    </TypedField>
+      <SearchResults {...input} />
+    </TextField>
   );
 }
 
@@ -140,10 +145,10 @@ const styles = StyleSheet.create({
   place: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: gap.tight,
-    paddingVertical: gap.tight,
+    gap: space.sm,
+    paddingVertical: space.sm,
   },
-  result: { borderTopWidth: 1, borderTopColor: hue.line },
+  result: { borderTopWidth: 1, borderTopColor: appColors.border },
   names: { flex: 1 },
-  status: { paddingVertical: gap.tight },
+  status: { paddingVertical: space.sm },
 });

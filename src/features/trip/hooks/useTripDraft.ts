@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTimeSource } from '../../../components/ticking';
+import { useClock } from '../../../components/clock';
 import { driveMinutes } from '../../../core/leaveTime';
 import type { CreatedVia, FoundPlace } from '../../../core/model';
 import { nextHalfHour, nextTimeOfDay } from '../../../core/time/deadlines';
@@ -8,13 +8,13 @@ import { destinationOf } from '../../../core/trip';
 import { parseMinutes } from '../../../core/validation';
 import type { Snapshot } from '../../../runtime';
 import type { SaveRequest } from '../../../runtime/commands/save';
-import { useLatestSnapshot, useMirror } from '../../../store';
+import { useGetSnapshot, useRuntimeState } from '../../../store';
 import type { RouteParams } from '../../routes';
-import { usePlaceEntry } from './usePlaceEntry';
+import { usePlaceSearch } from './usePlaceSearch';
 
 type Params = RouteParams['TripForm'];
 
-interface Typed {
+interface FormValues {
   deadline: number | null;
   buffer: string;
   warning: string;
@@ -23,7 +23,7 @@ interface Typed {
   createdVia: CreatedVia;
 }
 
-function openingValues(
+function initialValues(
   { editsTripId, repeatsTripId }: Params,
   snapshot: Snapshot,
   now: number,
@@ -40,7 +40,7 @@ function openingValues(
         regional.timeZone,
       )
     : nextHalfHour(now, regional.timeZone);
-  const typed: Typed = {
+  const values: FormValues = {
     deadline: edited?.deadline ?? suggested,
     buffer: String(source?.bufferMin ?? settings.defaultBufferMin),
     warning: String(source?.warningMin ?? settings.defaultWarningMin),
@@ -50,52 +50,52 @@ function openingValues(
         : null,
     createdVia: repeated ? 'repeat' : 'form',
   };
-  return { destination, typed };
+  return { destination, values };
 }
 
 /** What the user has entered, and the save request that it makes. */
 export function useTripDraft(params: Params) {
-  const snapshot = useLatestSnapshot();
-  const { now } = useTimeSource();
-  const [opening] = useState(() => openingValues(params, snapshot(), now()));
-  const [typed, setTyped] = useState(opening.typed);
-  const origin = usePlaceEntry(null, null);
-  const destination = usePlaceEntry(opening.destination, origin.entry.place);
+  const snapshot = useGetSnapshot();
+  const { now } = useClock();
+  const [initial] = useState(() => initialValues(params, snapshot(), now()));
+  const [values, setValues] = useState(initial.values);
+  const origin = usePlaceSearch(null, null);
+  const destination = usePlaceSearch(initial.destination, origin.input.place);
   // Should the trip end under the form, what was typed starts a new one.
   const isEditing =
-    useMirror('trip')?.id === params.editsTripId &&
+    useRuntimeState('trip')?.id === params.editsTripId &&
     params.editsTripId !== undefined;
 
-  const { place } = destination.entry;
+  const { place } = destination.input;
   const manualText =
-    typed.manualDrive?.to === place ? typed.manualDrive.text : null;
-  const change = (changes: Partial<Typed>) =>
-    setTyped(before => ({ ...before, ...changes }));
+    values.manualDrive?.to === place ? values.manualDrive.text : null;
+  const change = (changes: Partial<FormValues>) =>
+    setValues(before => ({ ...before, ...changes }));
 
   const request: SaveRequest = {
     destination: place,
-    deadline: typed.deadline,
-    bufferMin: parseMinutes(typed.buffer),
-    warningMin: parseMinutes(typed.warning),
+    deadline: values.deadline,
+    bufferMin: parseMinutes(values.buffer),
+    warningMin: parseMinutes(values.warning),
     manualDriveMin: manualText?.trim() ? parseMinutes(manualText) : undefined,
-    pickedOrigin: origin.entry.place ?? undefined,
-    createdVia: typed.createdVia,
+    pickedOrigin: origin.input.place ?? undefined,
+    createdVia: values.createdVia,
     editsTripId: isEditing ? params.editsTripId : undefined,
   };
 
   return {
     request,
-    origin: origin.entry,
-    destination: destination.entry,
+    origin: origin.input,
+    destination: destination.input,
     texts: {
-      buffer: typed.buffer,
-      warning: typed.warning,
+      buffer: values.buffer,
+      warning: values.warning,
       manualDrive: manualText,
     },
-    isChanged:
-      typed !== opening.typed ||
-      place !== opening.destination ||
-      destination.entry.text !== '',
+    isDirty:
+      values !== initial.values ||
+      place !== initial.destination ||
+      destination.input.text !== '',
     change,
     changeManualDrive: (text: string) =>
       change({ manualDrive: { text, to: place } }),
@@ -103,13 +103,13 @@ export function useTripDraft(params: Params) {
       if (address) destination.resolve(address);
       // The default half hour must not pass for the booking's time.
       const ownChoice =
-        typed.deadline === opening.typed.deadline ? null : typed.deadline;
+        values.deadline === initial.values.deadline ? null : values.deadline;
       change({
-        deadline: time ?? (typed.createdVia === 'paste' ? null : ownChoice),
+        deadline: time ?? (values.createdVia === 'paste' ? null : ownChoice),
         createdVia: 'paste',
       });
     },
   };
 }
 
-export type DraftInHand = ReturnType<typeof useTripDraft>;
+export type TripDraftState = ReturnType<typeof useTripDraft>;

@@ -1,5 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
-import { ignore } from '../../../../.storybook/samples';
+import { doNothing } from '../../../../.storybook/samples';
 import { PermissionPageView } from './PermissionPage.view';
 
 const meta = {
@@ -8,14 +8,14 @@ const meta = {
   args: {
     step: 'whileInUse',
     isBusy: false,
-    onContinue: ignore,
-    onBack: ignore,
+    onContinue: doNothing,
+    onBack: doNothing,
   },
 } satisfies Meta<typeof PermissionPageView>;
 
 export default meta;
-type Scene = StoryObj<typeof meta>;
+type ViewStory = StoryObj<typeof meta>;
 
-export const WhileInUse: Scene = {};
-export const Always: Scene = { args: { step: 'always' } };
-export const Notifications: Scene = { args: { step: 'notifications' } };
+export const WhileInUse: ViewStory = {};
+export const Always: ViewStory = { args: { step: 'always' } };
+export const Notifications: ViewStory = { args: { step: 'notifications' } };

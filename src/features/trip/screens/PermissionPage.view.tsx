@@ -1,26 +1,29 @@
 import {
-  ActionButton,
-  BlankSlate,
-  PageFrame,
-  TitleBar,
+  AppButton,
+  EmptyView,
+  Screen,
+  ScreenHeader,
 } from '../../../components/ui';
 import type { PermissionStep } from '../../../core/model';
 
 const REASONS = {
   whileInUse: {
-    glyph: 'locate',
+    icon: 'locate',
     title: 'Where are you starting?',
-    line: 'Your location is used to ask Apple Maps how long the drive takes.',
+    description:
+      'Your location is used to ask Apple Maps how long the drive takes.',
   },
   always: {
-    glyph: 'car',
+    icon: 'car',
     title: 'Keep up while locked',
-    line: 'With Always, the leave time follows you and the traffic during a trip, and stops when the trip ends.',
+    description:
+      'With Always, the leave time follows you and the traffic during a trip, and stops when the trip ends.',
   },
   notifications: {
-    glyph: 'bell',
+    icon: 'bell',
     title: 'Hear when to go',
-    line: 'One alert says to get ready, and a time-sensitive one says to leave, even in a Focus.',
+    description:
+      'One alert says to get ready, and a time-sensitive one says to leave, even in a Focus.',
   },
 } as const;
 
@@ -38,13 +41,13 @@ export function PermissionPageView({
   onBack,
 }: PermissionPageViewProps) {
   return (
-    <PageFrame
-      bar={<TitleBar title="Permissions" onBack={onBack} />}
+    <Screen
+      header={<ScreenHeader title="Permissions" onBack={onBack} />}
       footer={
-        <ActionButton label="Continue" isBusy={isBusy} onPress={onContinue} />
+        <AppButton label="Continue" isBusy={isBusy} onPress={onContinue} />
       }
     >
-      <BlankSlate {...REASONS[step]} />
-    </PageFrame>
+      <EmptyView {...REASONS[step]} />
+    </Screen>
   );
 }

@@ -1,0 +1,41 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { heights } from '../../theme';
+
+interface AppPressableProps extends Omit<PressableProps, 'style'> {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function AppPressable({ label, style, ...rest }: AppPressableProps) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.touchTarget,
+        style,
+        pressed && styles.dimmed,
+        pressed && !isMotionReduced && styles.shrunk,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minHeight: heights.touchTarget,
+    minWidth: heights.touchTarget,
+    justifyContent: 'center',
+  },
+  dimmed: { opacity: 0.8 },
+  shrunk: { transform: [{ scale: 0.97 }] },
+});

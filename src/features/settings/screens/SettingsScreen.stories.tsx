@@ -1,0 +1,60 @@
+import type { Meta, StoryObj } from '@storybook/react-vite';
+import { doNothing, minutesInput } from '../../../../.storybook/samples';
+import { SettingsView } from './SettingsScreen.view';
+
+const deleteHistory = {
+  isConfirming: false,
+  onConfirmingChange: doNothing,
+  onConfirm: doNothing,
+};
+
+const meta = {
+  title: 'Settings',
+  component: SettingsView,
+  args: {
+    warning: minutesInput('15'),
+    buffer: minutesInput('0'),
+    maps: { apps: ['apple', 'waze'], selected: null, onChoose: doNothing },
+    permissionStatus: {
+      location: 'always',
+      isLocationPrecise: true,
+      notifications: 'granted',
+      isTimeSensitiveOn: true,
+    },
+    deleteHistory,
+    isWriteFailing: false,
+    onRequestPermissions: doNothing,
+    onOpenSystemSettings: doNothing,
+    onBack: doNothing,
+  },
+} satisfies Meta<typeof SettingsView>;
+
+export default meta;
+type ViewStory = StoryObj<typeof meta>;
+
+export const AllGranted: ViewStory = {};
+export const WithProblems: ViewStory = {
+  args: {
+    buffer: minutesInput('150', true),
+    permissionStatus: {
+      location: 'whileInUse',
+      isLocationPrecise: false,
+      notifications: 'denied',
+      isTimeSensitiveOn: false,
+    },
+    isWriteFailing: true,
+  },
+};
+export const NothingAskedYet: ViewStory = {
+  args: {
+    permissionStatus: {
+      location: 'notAsked',
+      isLocationPrecise: true,
+      notifications: 'notAsked',
+      isTimeSensitiveOn: false,
+    },
+  },
+};
+export const ConfirmDelete: ViewStory = {
+  args: { deleteHistory: { ...deleteHistory, isConfirming: true } },
+};

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import {
+  AppButton,
+  AppText,
+  Banner,
+  Sheet,
+  Surface,
+  TextField,
+} from '../../../components/ui';
+import type { Regional } from '../../../core/model';
+import type { PasteResult } from '../../../core/paste';
+import { appColors } from '../../../theme';
+import { DeadlineField } from './DeadlineField';
+import { HighlightedText } from './HighlightedText';
+
+interface PasteReviewSheetProps {
+  pasted: PasteResult;
+  regional: Regional;
+  onUse(address: string, time: number | null): void;
+  onClose(): void;
+}
+
+export function PasteReviewSheet({
+  pasted,
+  regional,
+  onUse,
+  onClose,
+}: PasteReviewSheetProps) {
+  const [address, setAddress] = useState(pasted.address ?? '');
+  const [time, setTime] = useState(pasted.time);
+  const hasSomething = address.trim() !== '' || time !== null;
+
+  return (
+    <Sheet
+      title="Check the details"
+      onClose={onClose}
+      footer={
+        <>
+          {hasSomething && (
+            <AppButton
+              label="Use"
+              onPress={() => onUse(address.trim(), time)}
+            />
+          )}
+          <AppButton label="Close" variant="tertiary" onPress={onClose} />
+        </>
+      }
+    >
+      {pasted.address === null && (
+        <Banner variant="warning" text="No address found" />
+      )}
+      <TextField
+        label="Address"
+        icon="pin"
+        placeholder="Place or address"
+        multiline
+        submitBehavior="blurAndSubmit"
+        value={address}
+        onChangeText={setAddress}
+      />
+      <DeadlineField
+        input={{ value: time, onChange: setTime }}
+        regional={regional}
+      />
+      {time === null && (
+        <AppText color={appColors.textSecondary}>
+          Only a clear time for today or tomorrow is filled in.
+        </AppText>
+      )}
+      <Surface>
+        <HighlightedText text={pasted.rawText} highlights={pasted.highlights} />
+      </Surface>
+    </Sheet>
+  );
+}

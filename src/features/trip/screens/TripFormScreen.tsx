@@ -1,0 +1,91 @@
+import { useRuntimeState } from '../../../store';
+import type { RouteProps } from '../../routes';
+import { DiscardSheet, ReplaceTripSheet } from '../components/ConfirmSheets';
+import { PasteReviewSheet } from '../components/PasteReviewSheet';
+import { formFieldsFor, saveErrorText } from '../formFields';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useTripPreview } from '../hooks/useTripPreview';
+import { usePaste } from '../hooks/usePaste';
+import { useSaveTrip } from '../hooks/useSaveTrip';
+import { useTripDraft } from '../hooks/useTripDraft';
+import { PermissionPageView } from './PermissionPage.view';
+import { TripFormView } from './TripFormScreen.view';
+
+export function TripFormScreen({ navigation, route }: RouteProps<'TripForm'>) {
+  const regional = useRuntimeState('regional');
+  const isLocationDenied =
+    useRuntimeState('permissionStatus')?.location === 'denied';
+  const draft = useTripDraft(route.params);
+  const preview = useTripPreview(draft.request);
+  const paste = usePaste();
+  const { isBusy, last, dismiss, save, replace, requestThenSave } = useSaveTrip(
+    draft.request,
+  );
+  const outcome = last?.outcome;
+  const isSaved = outcome?.kind === 'saved';
+  const discardGuard = useDiscardGuard({
+    navigation,
+    isSaved,
+    isDirty: draft.isDirty,
+    isSaving: isBusy,
+  });
+  const discardSheet = discardGuard && (
+    <DiscardSheet
+      onConfirm={discardGuard.onDiscard}
+      onCancel={discardGuard.onStay}
+    />
+  );
+
+  // In place of the form and not on top of it, so that nothing typed is lost.
+  if (outcome?.kind === 'needsPermission') {
+    const { step } = outcome;
+    return (
+      <>
+        <PermissionPageView
+          step={step}
+          isBusy={isBusy}
+          onContinue={() => requestThenSave(step)}
+          onBack={dismiss}
+        />
+        {discardSheet}
+      </>
+    );
+  }
+
+  return (
+    <TripFormView
+      isEditing={draft.request.editsTripId !== undefined}
+      fields={formFieldsFor(draft, last, preview, isLocationDenied)}
+      preview={preview}
+      regional={regional}
+      saving={{
+        isBusy: isBusy || isSaved,
+        error: saveErrorText(outcome),
+        failedAttempts: isSaved ? 0 : (last?.count ?? 0),
+        onSave: save,
+      }}
+      paste={paste}
+      onBack={navigation.goBack}
+    >
+      {outcome?.kind === 'wouldReplace' && (
+        <ReplaceTripSheet
+          runningName={outcome.running.destinationName}
+          onConfirm={() => replace(outcome.running.id)}
+          onCancel={dismiss}
+        />
+      )}
+      {paste.pasted && (
+        <PasteReviewSheet
+          pasted={paste.pasted}
+          regional={regional}
+          onClose={paste.close}
+          onUse={(address, time) => {
+            draft.fillFromPaste(address, time);
+            paste.close();
+          }}
+        />
+      )}
+      {discardSheet}
+    </TripFormView>
+  );
+}

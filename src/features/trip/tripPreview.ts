@@ -1,0 +1,22 @@
+import type { RecalculationFailure } from '../../core/tracking';
+import type { Drive } from '../../core/traffic';
+
+/** What the form can say about the trip before it is saved. */
+export type TripPreview =
+  | {
+      kind: 'waiting';
+      for: 'destination' | 'validFields' | 'permission' | 'origin' | 'maps';
+    }
+  | { kind: 'failed'; failure: RecalculationFailure | null }
+  | {
+      kind: 'ready';
+      drive: Drive;
+      leaveAt: number;
+      readyAt: number;
+      suggestedBufferMin: number | null;
+    };
+
+export const driveFailureText = (failure: RecalculationFailure | null) =>
+  failure === 'noRoute'
+    ? 'No driving route to this place'
+    : "Can't get a drive time; check connection";
