@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { unmet } from './problems';
+import { failedChecks } from './problems';
 import { runReactNative } from './reactNativeCli';
 
 const MAX_BYTECODE_BYTES = 3_300_000;
@@ -61,7 +61,7 @@ export const bundleProblems = ({ sources, bytecodeBytes }: ReleaseBundle) => [
   ...sources
     .filter(source => DEVELOPMENT_ONLY.test(source))
     .map(source => `The release bundle contains ${source}`),
-  ...unmet(
+  ...failedChecks(
     [sources.includes(REAL_PHONE), `The release bundle lacks ${REAL_PHONE}`],
     [
       bytecodeBytes <= MAX_BYTECODE_BYTES,

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildReleaseBundle, bundleProblems } from './bundle';
+import { nullabilityProblems, readNullabilitySources } from './nullability';
 import { settingProblems } from './settings';
 import { generateBridgeSources, shimProblems } from './shim';
 import { targetProblems } from './targets';
@@ -26,6 +27,10 @@ try {
   report(
     'Codegen and the shim',
     shimProblems(generateBridgeSources(root, outDir)),
+  );
+  report(
+    'Values that Swift takes from React Native',
+    nullabilityProblems(readNullabilitySources(root)),
   );
   const bundle = buildReleaseBundle(root, outDir);
   const megabytes = (bundle.bytecodeBytes / 1e6).toFixed(2);

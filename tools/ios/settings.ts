@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { unmet } from './problems';
+import { failedChecks } from './problems';
 import { configurationsOf, openXcodeProject } from './xcodeProject';
 
 type Values = Record<string, unknown>;
@@ -23,6 +23,8 @@ function differences(name: string, actual: object | null, wanted: Values) {
 
 const appInfo = (fonts: string[]): Values => ({
   CFBundleDisplayName: 'Leave Time',
+  // Otherwise App Store Connect asks at every upload.
+  ITSAppUsesNonExemptEncryption: false,
   LSApplicationQueriesSchemes: ['comgooglemaps', 'waze', 'osmandmaps'],
   // Only for Metro, in a debug build.
   NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
@@ -72,7 +74,7 @@ function iconProblems(root: string) {
     png[25],
   ];
   const RGB = 2;
-  return unmet(
+  return failedChecks(
     [width === 1024 && height === 1024, 'The icon is not 1024 by 1024'],
     [colourType === RGB, 'The icon has an alpha channel'],
   );

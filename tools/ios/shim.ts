@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { missingFrom, unmet } from './problems';
+import { missingFrom, failedChecks } from './problems';
 import { runReactNative } from './reactNativeCli';
+import { capturesOf, readFiles } from './sourceFiles';
 
 export interface BridgeSources {
   /** Written by codegen. */
   protocol: string;
   providers: string;
-  /** Written by hand. */
+  /** The app's own. */
   shim: string;
   swift: string;
 }
@@ -18,18 +19,15 @@ export function generateBridgeSources(
 ): BridgeSources {
   runReactNative(root, ['codegen', '--platform=ios', `--outputPath=${outDir}`]);
   const generated = join(outDir, 'build/generated/ios/ReactCodegen');
-  const bridge = join(root, 'ios/LeaveTime/Bridge');
+  const bridge = 'ios/LeaveTime/Bridge';
   const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
   return {
     protocol: read(generated, 'LeaveTimeSpecs/LeaveTimeSpecs.h'),
     providers: read(generated, 'RCTModuleProviders.mm'),
-    shim: read(bridge, 'LTPhoneModule.mm'),
-    swift: read(bridge, 'PhoneServices.swift'),
+    shim: read(root, bridge, 'LTPhoneModule.mm'),
+    swift: readFiles(root, bridge, /\.swift$/).join('\n'),
   };
 }
-
-const capturesOf = (pattern: RegExp, text: string) =>
-  [...text.matchAll(pattern)].map(([, capture = '']) => capture);
 
 /** With types, since a double read as an object crashes only at run time. */
 const signaturesIn = (source: string) =>
@@ -64,7 +62,7 @@ export function shimProblems({
   const exposed = capturesOf(/@objc\(([\w:]+)\)/g, swift);
   const wanted = signaturesIn(spec);
   return [
-    ...unmet(
+    ...failedChecks(
       [wanted.length > 0, 'Codegen wrote no NativePhoneSpec'],
       [
         providers.includes(`@"${moduleName}": @"${className}"`),

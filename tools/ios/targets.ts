@@ -4,9 +4,9 @@ import {
   type PBXBuildFile,
   type PBXNativeTarget,
 } from '@bacons/xcode';
-import { readdirSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { missingFrom, unmet } from './problems';
+import { missingFrom, failedChecks } from './problems';
+import { listFiles } from './sourceFiles';
 import { openXcodeProject } from './xcodeProject';
 
 const PORTABLE = 'ios/Portable/Sources/Portable';
@@ -16,9 +16,7 @@ const PLUG_INS_FOLDER = 13;
 /** A file's folder decides its target. */
 function wantedFiles(root: string) {
   const filesIn = (folder: string, pattern = /\.(swift|mm?)$/) =>
-    readdirSync(join(root, folder), { recursive: true, encoding: 'utf8' })
-      .filter(file => pattern.test(file))
-      .map(file => join(folder, file));
+    listFiles(root, folder, pattern);
   return {
     appSources: ['ios/LeaveTime', 'ios/Shared', PORTABLE].flatMap(folder =>
       filesIn(folder),
@@ -48,7 +46,7 @@ function embeddingProblems(app: PBXNativeTarget, widget: PBXNativeTarget) {
   const bundleIndex = phases.findIndex(phase =>
     phase.getDisplayName().startsWith('Bundle React Native'),
   );
-  return unmet(
+  return failedChecks(
     [embedIndex >= 0, 'The app does not embed the widget extension'],
     // Any later, and Xcode reports a dependency cycle.
     [

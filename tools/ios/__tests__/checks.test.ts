@@ -9,6 +9,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundleProblems } from '../bundle';
+import { nullabilityProblems, readNullabilitySources } from '../nullability';
 import { settingProblems } from '../settings';
 import {
   generateBridgeSources,
@@ -101,6 +102,7 @@ describe('the Xcode project', () => {
     ['APP_BUNDLE_ID', PROJECT, /baseConfigurationReference = .*Signing.*/, ''],
     ['TARGETED_DEVICE_FAMILY', PROJECT, 'FAMILY = 1', 'FAMILY = "1,2"'],
     ['time-sensitive', ENTITLEMENTS, '<true/>', '<false/>'],
+    ['ITSAppUsesNonExemptEncryption', INFO, 'ITSAppUses', 'Other'],
     ['UIBackgroundModes', INFO, '>location<', '>audio<'],
     ['NSSupportsLiveActivities', INFO, 'NSSupportsLiveActivities', 'Other'],
     ['NSLocationAlways', INFO, /During a trip[^<]*/, 'To do'],
@@ -145,6 +147,35 @@ describe('the shim', () => {
   ])('fails with "%s" on a break in the %s', (message, part, from, to) => {
     const broken = { ...sources(), [part]: sources()[part].replace(from, to) };
     expect(shimProblems(broken)).toEqual([expect.stringContaining(message)]);
+  });
+});
+
+describe('values from React Native', () => {
+  const { swift, headers } = readNullabilitySources(root);
+  const problemsIn = (code: string) =>
+    nullabilityProblems({ swift: code, headers });
+
+  test('pass as they are', () => {
+    expect(problemsIn(swift)).toEqual([]);
+  });
+
+  test('fail without the fallback for the dev menu, which is nil in Release', () => {
+    expect(
+      problemsIn(swift.replace(' ?? RCTDevMenuConfiguration()', '')),
+    ).toEqual([
+      expect.stringContaining('RCTDevMenuConfiguration.default may be nil'),
+    ]);
+  });
+
+  test.each([
+    ['RCTDevMenuConfiguration.default()!', 1],
+    ['other ?? RCTDevMenuConfiguration.default()', 1],
+    ['RCTNotInAnyHeader.shared.start()', 1],
+    ['RCTDevMenuConfiguration.default()?.description', 0],
+    ['RCTBundleURLProvider.sharedSettings().description', 0],
+    ['// RCTDevMenuConfiguration.default()', 0],
+  ])('%s has %i problems', (code, count) => {
+    expect(problemsIn(code)).toHaveLength(count);
   });
 });
 
