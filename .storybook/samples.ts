@@ -1,8 +1,11 @@
 import { AIRPORT, HOME, PLACES } from '../src/api/standin/places';
-import type { Ending, Regional } from '../src/core/model';
+import { driveFrom } from '../src/core/drive';
+import type { Ending, Regional, RunningTrip } from '../src/core/model';
+import { markOnMyWay } from '../src/core/onTheWay';
+import { plannedTrip } from '../src/core/save';
 import { MINUTE } from '../src/core/time/units';
-import type { Drive } from '../src/core/traffic';
-import { endedTrip, plannedTrip } from '../src/core/trip';
+import { trackingFor } from '../src/core/tracking';
+import { endedTrip } from '../src/core/trip';
 
 export { AIRPORT, HOME, PLACES };
 
@@ -16,11 +19,7 @@ export const TWELVE_HOUR: Regional = { ...REGIONAL, uses24HourClock: false };
 export const LONG_NAMED_PLACE = PLACES.reduce((a, b) =>
   b.name.length > a.name.length ? b : a,
 );
-export const LIVE_DRIVE: Drive = {
-  driveSec: 28 * 60,
-  driveSource: 'live',
-  trafficComputedAt: NOW,
-};
+export const LIVE_DRIVE = driveFrom(HOME, 28 * 60, 'live', NOW);
 
 export const doNothing = () => {};
 export const inMinutes = (minutes: number) => NOW + minutes * MINUTE;
@@ -41,10 +40,13 @@ export function tripDueIn(
     deadline: inMinutes(minutes),
     bufferMin: 10,
     warningMin: 15,
-  };
+    hasAlarm: false,
+    createdVia: 'form',
+  } as const;
   const trip = plannedTrip(
-    { id: `trip ${minutes}`, createdVia: 'form', plan, origin: HOME, drive },
+    { id: `trip ${minutes}`, plan, drive },
     null,
+    true,
     NOW,
   );
   return { ...trip, savedAt: inMinutes(-20) };
@@ -55,9 +57,15 @@ export const pastTrip = (
   ending: Ending,
   minutesEarly = 0,
   destination = AIRPORT,
-) =>
-  endedTrip(
+) => {
+  const endedAt = inMinutes(-minutesAgo - minutesEarly);
+  return endedTrip(
     tripDueIn(-minutesAgo, destination),
     ending,
-    inMinutes(-minutesAgo - minutesEarly),
+    endedAt,
+    ending === 'arrived' ? endedAt : null,
   );
+};
+
+export const onTheWay = (trip: RunningTrip) =>
+  markOnMyWay({ trip, tracking: trackingFor(trip, NOW) }, NOW).trip;

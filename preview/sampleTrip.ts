@@ -33,6 +33,7 @@ export async function playSampleTrip(
     deadline: start + 85 * MINUTE,
     bufferMin: 5,
     warningMin: 15,
+    hasAlarm: false,
     createdVia: 'form',
     replacesTripId: trip()?.id,
   });

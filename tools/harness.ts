@@ -48,9 +48,12 @@ export class Harness {
     return this.phone.advanceBy(0);
   }
 
-  /** Puts the phone due north of the airport. */
-  moveAway(metres: number, accuracyM?: number) {
-    const lat = AIRPORT.lat + metres / METRES_PER_DEGREE;
-    this.phone.positioning.moveTo({ lat, lng: AIRPORT.lng }, accuracyM);
+  /** Puts the phone this many metres north and east of the airport. */
+  moveAway(northM: number, eastM = 0, accuracyM?: number) {
+    const lat = AIRPORT.lat + northM / METRES_PER_DEGREE;
+    const lng =
+      AIRPORT.lng +
+      eastM / METRES_PER_DEGREE / Math.cos((AIRPORT.lat * Math.PI) / 180);
+    this.phone.positioning.moveTo({ lat, lng }, accuracyM);
   }
 }

@@ -19,21 +19,24 @@ test('each phase starts with one alert, and the trip expires an hour after its d
   });
   await app.advanceTo(160);
   expect(app.look).toMatchObject({ ...NOTHING_LEFT, history: ['expired'] });
-  expect(
-    app.phone.alerts.delivered.map(({ title, body }) => `${title}: ${body}`),
-  ).toEqual([
+  expect(app.said).toEqual([
     'Get ready: Leave at 10:00 for Riverton Airport.',
     'Leave now: Riverton Airport by 10:40.',
+    'You still need to leave: You would reach Riverton Airport at 10:33, 3 min late with your 10 min buffer.',
+    'You still need to leave: You would reach Riverton Airport at 10:38, 8 min late with your 10 min buffer.',
   ]);
 });
 
 test.each([
-  ['the time to get ready', 45, ['ready 40', 'leave 45']],
-  ['both times', 55, ['leave 40']],
-])('a jam that overtakes %s rings at once', async (_, drive, rung) => {
-  const app = await saved({ at: 39, drive }, { at: 99 });
-  expect(app.rung).toEqual(rung);
-});
+  ['the time to get ready', 45, ['ready 40.5', 'leave 45']],
+  ['both times', 55, ['leave 40.5']],
+])(
+  'a jam that overtakes %s rings as soon as a second result agrees',
+  async (_, drive, rung) => {
+    const app = await saved({ at: 39, drive }, { at: 99 });
+    expect(app.rung).toEqual(rung);
+  },
+);
 
 test.each([
   [45, 'getReady', ['leave 5']],
@@ -49,12 +52,12 @@ test.each([
 );
 
 test.each([
-  [20.1, 'leave', ['ready 50', 'leave 60']],
-  [20, 'getReady', ['ready 50', 'leave 60', 'leave 70']],
+  [25.1, 'leave', ['ready 50', 'leave 60']],
+  [25, 'getReady', ['ready 50', 'leave 60', 'leave 65']],
 ])(
   'after leave, a drive of %d minutes gives %s',
   async (drive, state, rung) => {
-    const app = await saved({ at: 61, drive }, { at: 65 });
+    const app = await saved({ at: 61, drive }, { at: 64 });
     expect(app.look.state).toBe(state);
     await app.advanceTo(99);
     expect(app.rung).toEqual(rung);
@@ -75,10 +78,12 @@ test('an edit into the past withdraws the alerts without ringing', async () => {
   expect(app.rung).toEqual([]);
 });
 
-test('an edit on the way returns to the phases and arms the alerts', async () => {
+test('an edit stays on the way, and "Not left yet" arms the alerts', async () => {
   const app = await saved({ at: 10, do: 'onMyWay' });
   expect(app.look).toMatchObject({ readyAlertAt: null, leaveAlertAt: null });
   await app.steps({ at: 11, edit: {} });
+  expect(app.look).toMatchObject({ state: 'onMyWay', leaveAlertAt: null });
+  await app.steps({ at: 12, do: 'notLeft' });
   expect(app.look).toMatchObject({
     state: 'relax',
     etaAt: null,
@@ -174,14 +179,14 @@ test('setting the clock back a little sets the alert again without waiting for M
   const app = await saved({ at: 61, maps: 'hang' });
   app.phone.setWallClockBy(-3 * MINUTE);
   await app.settle();
-  expect(app.look).toMatchObject({ state: 'leave', leaveAlertAt: 60 });
+  expect(app.look).toMatchObject({ state: 'getReady', leaveAlertAt: 60 });
 });
 
-test('a relaunch sets each alert and updates the activity once', async () => {
+test('a relaunch leaves pending alerts alone, and updates the activity once', async () => {
   const app = await saved({ at: 1, app: 'kill' });
   app.calls.length = 0;
   await app.steps({ at: 2, app: 'open' });
   expect(app.calls.filter(call => /schedule|update/.test(call)).sort()).toEqual(
-    ['alerts.schedule', 'alerts.schedule', 'liveActivity.update'],
+    ['liveActivity.update'],
   );
 });

@@ -24,7 +24,7 @@ test('the ETA leaves out the buffer, and lateness counts it, rounded up', async 
     phase: 'onMyWay',
     etaAt: app.instantAt(91),
     lateMin: 1,
-    next: null,
+    next: { at: app.instantAt(66.1), phase: 'onMyWay' },
   });
 });
 

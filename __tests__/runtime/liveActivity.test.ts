@@ -3,20 +3,63 @@ import { opened, SAVE, saved } from '../support/trips';
 const starts = app =>
   app.calls.filter(call => call === 'liveActivity.start').length;
 
-test('it carries the next phase, for when the app is not running', async () => {
-  const app = await saved();
-  expect(app.phone.liveActivity.running.state).toEqual({
+test('it counts down to leaving, and turns red then with the app closed', async () => {
+  const app = await saved({ at: 1, app: 'kill' });
+  expect(app.phone.liveActivity.drawn).toEqual({
     phase: 'relax',
     destinationName: 'Riverton Airport',
-    targetAt: app.instantAt(50),
+    targetAt: app.instantAt(60),
+    readyAt: app.instantAt(50),
     leaveAt: app.instantAt(60),
+    deadline: app.instantAt(100),
     etaAt: null,
     lateMin: null,
-    next: {
-      at: app.instantAt(50),
-      phase: 'getReady',
-      targetAt: app.instantAt(60),
-    },
+    bufferMin: 10,
+    isEstimate: false,
+    next: { at: app.instantAt(60), phase: 'leave' },
+  });
+  await app.advanceTo(60);
+  expect(app.look.lockScreen).toBe('leave');
+});
+
+test('on the way it marks an estimate, and drops its verdict once the app is gone', async () => {
+  const app = await saved(
+    { at: 55, do: 'onMyWay' },
+    { at: 58, maps: 'offline', away: 18000 },
+    { at: 59, app: 'kill' },
+  );
+  expect(app.phone.liveActivity.drawn).toMatchObject({
+    isEstimate: true,
+    lateMin: 0,
+  });
+  await app.advanceTo(64);
+  expect(app.phone.liveActivity.drawn).toMatchObject({
+    phase: 'onMyWay',
+    etaAt: null,
+    lateMin: null,
+  });
+});
+
+describe.each([
+  ['unnoticed', []],
+  [
+    'as a dismissal',
+    [
+      { at: 2, app: 'background' },
+      { at: 3, app: 'open' },
+    ],
+  ],
+])('once it has gone early, %s', (_, between) => {
+  test.each([
+    [{ edit: {} }, 'relax'],
+    [{ save: SAVE.save }, 'relax'],
+    [{ do: 'onMyWay' }, 'onMyWay'],
+    [{ drive: 40, away: 30000 }, null],
+  ])('%j leaves it as %s', async (step, activity) => {
+    const app = await saved({ at: 1 });
+    await app.phone.liveActivity.end();
+    await app.steps(...between, { at: 4, ...step });
+    expect(app.look.activity).toBe(activity);
   });
 });
 
@@ -33,6 +76,18 @@ describe('on a trip that is days away', () => {
     expect(app.look.activity).toBeNull();
     await app.steps({ at: 501, app: 'open' });
     expect(app.look.activity).toBe('relax');
+  });
+
+  test('each opening renews it, until it would last to the deadline', async () => {
+    const app = await opened(farOff);
+    for (const at of [420, 2500, 2600, 2700])
+      await app.steps(
+        { at: app.minute + 1, app: 'background' },
+        { at, app: 'open' },
+      );
+    expect(starts(app)).toBe(4);
+    await app.steps({ at: 2701, app: 'kill' }, { at: 3000 });
+    expect(app.look.lockScreen).toBe('leave');
   });
 
   test('it starts again if the app is open when they run out', async () => {

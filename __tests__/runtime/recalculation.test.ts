@@ -13,11 +13,11 @@ function answerOnly(app, kind, minutes) {
 }
 
 describe('cadence', () => {
-  test('every 5 minutes, and every 2 in the last 20', async () => {
-    const app = await saved({ at: 71 });
+  test('every 5 minutes, every 2 in the last 20, and for each reminder', async () => {
+    const app = await saved({ at: 79 });
     expect(attempts(app)).toEqual([
       0, 5, 10, 15, 20, 25, 30, 35, 40, 42, 44, 46, 48, 50, 52, 54, 56, 58, 60,
-      65, 70,
+      63, 68, 73, 78,
     ]);
   });
 
@@ -96,13 +96,13 @@ describe('which traffic counts', () => {
       driveSec: 2400,
       driveSource: 'expected',
     });
-    expect(app.phone.positioning.watcher.accuracy).toBe('coarse');
+    expect(app.phone.positioning.accuracy).toBe('coarse');
     await app.advanceTo(430);
     expect(app.seen.trip).toMatchObject({
       driveSec: 5400,
       driveSource: 'live',
     });
-    expect(app.phone.positioning.watcher.accuracy).toBe('near');
+    expect(app.phone.positioning.accuracy).toBe('near');
   });
 
   test('an expected answer that brings leaving near is followed at once by a live one', async () => {
@@ -111,14 +111,14 @@ describe('which traffic counts', () => {
   });
 
   test('live traffic on the way', async () => {
-    const app = await saved({ at: 1, expected: 50, drive: 20, do: 'onMyWay' });
-    expect(app.look.etaAt).toBe(21);
-    expect(app.phone.positioning.watcher.accuracy).toBe('exact');
+    const app = await saved({ at: 1, expected: 50, drive: 28, do: 'onMyWay' });
+    expect(app.look.etaAt).toBe(29);
+    expect(app.phone.positioning.accuracy).toBe('exact');
   });
 
   test.each([
-    ['live', 40, { leaveAt: 50, stale: false }],
-    ['expected', 40, { leaveAt: 50, stale: false }],
+    ['live', 40, { leaveAt: 50, stale: true }],
+    ['expected', 40, { leaveAt: 50, stale: true }],
     ['live', 20, { leaveAt: 60, stale: true }],
   ])(
     'a lone %s answer of %d minutes may only move leave earlier',
@@ -177,7 +177,7 @@ describe('failures keep the drive and the alerts', () => {
     const app = await saved({ at: 1 });
     const { originLat } = app.seen.trip;
     app.phone.positioning.moveTo(place);
-    await app.advanceTo(5);
+    await app.advanceTo(5.2);
     expect(app.look).toMatchObject(kept);
     expect(app.seen).toMatchObject({
       trafficFailure: 'noPosition',
@@ -185,11 +185,13 @@ describe('failures keep the drive and the alerts', () => {
     });
   });
 
-  test('on the way with no position, the ETA is not pushed back from an old place', async () => {
+  test('on the way with no position, the ETA is not pushed back from an old place, and then goes', async () => {
     const app = await saved({ at: 60, do: 'onMyWay' }, { at: 61 });
-    app.phone.faults.positioning = 'fail';
-    await app.advanceTo(75);
+    app.phone.positioning.hasReception = false;
+    await app.advanceTo(66.5);
     expect(app.look).toMatchObject({ etaAt: 90.5, stale: true });
+    await app.advanceTo(66.6);
+    expect(app.look).toMatchObject({ etaAt: null, lateMin: null });
   });
 });
 
@@ -210,7 +212,7 @@ describe('saving', () => {
       { at: 11 },
     );
     expect(app.look).toMatchObject({ leaveAt: 45, stale: true });
-    await app.steps({ at: 12, maps: 'ok' }, { at: 15 });
+    await app.steps({ at: 12, maps: 'ok' }, { at: 15.5 });
     expect(app.look).toMatchObject({ leaveAt: 60, stale: false });
   });
 
@@ -255,7 +257,7 @@ describe('location access', () => {
     );
     expect(attempts(app)).toEqual([0]);
     expect(app.phone.positioning).toMatchObject({
-      watcher: null,
+      accuracy: null,
       relaunchesOnMove: false,
     });
   });

@@ -42,7 +42,7 @@ test('3. moving 5 km further makes leave earlier and moves the alerts', async ()
   expectText('Leave at 09:59');
   await app.live({ at: 1, away: 25000 }, { at: 2 });
   expectText('Leave at 09:52');
-  expectText('7 min earlier than at 09:00');
+  expectText('Leave time moved 7 min earlier');
   expect(app.look.leaveAlertAt).toBeCloseTo(52.1, 1);
   expect(app.look.readyAlertAt).toBeCloseTo(42.1, 1);
 });

@@ -97,10 +97,10 @@ describe('the preview', () => {
   });
 
   test('offers a tenth of the drive as a buffer', async () => {
-    const app = await shown({ at: 0, drive: 31 });
+    const app = await shown({ at: 0, drive: 61 });
     await app.fillForm({ buffer: '0' });
-    await app.press('Use a 4 min buffer for delays');
-    expectValue('Parking buffer (min)', '4');
+    await app.press('Use a 7 min buffer for delays');
+    expectValue('Parking buffer (min)', '7');
     expectNoText(/buffer for delays/);
   });
 

@@ -116,14 +116,14 @@ test.each([
   '%j shows a notice that leads to the settings, and goes when mended',
   async (permissionStatus, text) => {
     const app = await shown(SAVE);
-    const before = app.phone.permissions.permissionStatus;
+    const before = app.phone.permissions.status;
     await app.after(() => app.phone.permissions.set(permissionStatus));
     expectText(text);
     await app.press('Open Settings');
     expect(app.phone.permissions.timesSettingsOpened).toBe(1);
 
     await app.live({ at: 1, app: 'background' });
-    app.phone.permissions.permissionStatus = before;
+    app.phone.permissions.status = before;
     await app.live({ at: 2, app: 'open' });
     expectNoText(text);
   },

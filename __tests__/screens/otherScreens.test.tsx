@@ -71,6 +71,8 @@ describe('settings', () => {
     expectText('Enter whole minutes from 0 to 120');
     await app.press('Waze', 'radio');
     expect(app.seen.settings).toEqual({
+      defaultHasAlarm: false,
+      hasAskedForAlways: false,
       defaultWarningMin: 25,
       defaultBufferMin: 0,
       preferredMapsApp: 'waze',
@@ -85,8 +87,8 @@ describe('settings', () => {
     const app = await shown();
     await app.press('Settings');
     await app.live({ at: 1, app: 'background' });
-    app.phone.permissions.permissionStatus = {
-      ...app.phone.permissions.permissionStatus,
+    app.phone.permissions.status = {
+      ...app.phone.permissions.status,
       notifications: 'denied',
     };
     await app.live({ at: 2, app: 'open' });

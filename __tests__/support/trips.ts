@@ -13,6 +13,28 @@ export const SAVE = {
   save: { deadline: 100, buffer: 10, warning: 10 },
 };
 
+export const SAVE_WITH_ALARM = { ...SAVE, save: { ...SAVE.save, alarm: true } };
+
+/** Steps along a straight road, on which Maps answers as for SAVE: 1.5 minutes a kilometre. */
+export function driving(
+  from,
+  to,
+  fromM,
+  toM,
+  { everySec = 15, minPerKm = 1.5 } = {},
+) {
+  const count = Math.round(((to - from) * 60) / everySec);
+  return Array.from({ length: count }, (_, index) => {
+    const share = (index + 1) / count;
+    const away = fromM + (toM - fromM) * share;
+    return {
+      at: from + (to - from) * share,
+      away,
+      drive: (Math.abs(away) / 1000) * minPerKm,
+    };
+  });
+}
+
 export const NOTHING_LEFT = {
   state: null,
   tracking: false,
@@ -41,11 +63,40 @@ export class TestPhone extends Player {
     return this.runtime.commands;
   }
 
-  /** The delivered alerts, as "leave 60". */
+  /** The delivered get-ready and leave alerts, as "leave 60". */
   get rung() {
-    return this.alerts.map(
-      ({ kind, at }) => `${kind} ${Number(at.toFixed(2))}`,
+    return this.ringsOf(this.phone.alerts, 'ready', 'leave');
+  }
+
+  get reminders() {
+    return this.ringsOf(this.phone.alerts, 'reminder');
+  }
+
+  get alarmsRung() {
+    return this.ringsOf(this.phone.alarms, 'ready', 'leave', 'reminder');
+  }
+
+  /** The words of each delivered alert. */
+  get said() {
+    return this.phone.alerts.delivered.map(
+      ({ title, body }) => `${title}: ${body}`,
     );
+  }
+
+  /** The trips that have a notification or an alarm, pending or showing. */
+  get alertedTripIds() {
+    const { alerts, alarms } = this.phone;
+    const held = [alerts, alarms].flatMap(({ pending, showing }) => [
+      ...pending.values(),
+      ...showing.values(),
+    ]);
+    return [...new Set(held.map(({ tripId }) => tripId))];
+  }
+
+  ringsOf({ delivered }, ...kinds) {
+    return delivered
+      .filter(({ kind }) => kinds.includes(kind))
+      .map(({ kind, at }) => `${kind} ${Number(this.minuteAt(at).toFixed(2))}`);
   }
 
   async steps(...steps) {
@@ -59,6 +110,7 @@ export class TestPhone extends Player {
       deadline: this.instantAt(100),
       bufferMin: 10,
       warningMin: 10,
+      hasAlarm: false,
       createdVia: 'form',
       ...changes,
     };

@@ -1,4 +1,4 @@
-import type { AppMode } from '../../src/api/standin';
+import type { AppMode } from '../../src/api/standin/device';
 import type { PermissionStatus, PermissionStep } from '../../src/core/model';
 import {
   Buttons,
@@ -16,7 +16,7 @@ const PROMPTS: [PermissionStep, string][] = [
 
 export function PermissionSection({ simulation }: SectionProps) {
   const { permissions } = simulation.phone;
-  const { permissionStatus, allows } = permissions;
+  const { status: permissionStatus, allows } = permissions;
   const set = (changes: Partial<PermissionStatus>) =>
     simulation.act(() => permissions.set(changes));
   return (

@@ -1,4 +1,5 @@
 import { PLACES } from '../../src/api/standin/places';
+import type { WantedAlert } from '../../src/core/model';
 import { momentText } from '../../src/core/time/wording';
 import { Fieldset, type SectionProps } from './controls';
 
@@ -18,8 +19,10 @@ function Lines({ title, lines }: { title: string; lines: string[] }) {
 export function OutputSections({ simulation: { phone } }: SectionProps) {
   const moment = (instant: number) =>
     momentText(instant, phone.clock.now(), phone.regional);
-  const alertLines = (alerts: typeof phone.alerts.delivered) =>
-    alerts.map(({ at, title, body }) => `${moment(at)} ${title}: ${body}`);
+  const alertLines = (alerts: WantedAlert[]) =>
+    alerts.map(
+      ({ fireAt, title, body }) => `${moment(fireAt)} ${title}: ${body}`,
+    );
   const activity = phone.liveActivity.running?.state;
   const activityLines = activity && [
     `${activity.phase}: ${activity.destinationName}`,
@@ -27,7 +30,7 @@ export function OutputSections({ simulation: { phone } }: SectionProps) {
       ? `Counts down to ${moment(activity.targetAt)}, leave at ${moment(activity.leaveAt)}`
       : `ETA ${moment(activity.etaAt)}, ${activity.lateMin} min late`,
   ];
-  const { watcher } = phone.positioning;
+  const { accuracy } = phone.positioning;
 
   return (
     <>
@@ -38,13 +41,15 @@ export function OutputSections({ simulation: { phone } }: SectionProps) {
       <Lines
         title="Pending alerts"
         lines={alertLines(
-          [...phone.alerts.pending.values()].sort((a, b) => a.at - b.at),
+          [...phone.alerts.pending.values()].sort(
+            (a, b) => a.fireAt - b.fireAt,
+          ),
         )}
       />
       <Lines title="Live Activity" lines={activityLines ?? []} />
       <Lines
         title="Location watch"
-        lines={watcher ? [`On, ${watcher.accuracy}`] : []}
+        lines={accuracy ? [`On, ${accuracy}`] : []}
       />
       <Lines title="Links opened" lines={phone.links.opened} />
       <Fieldset title="Places to search for">

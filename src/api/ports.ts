@@ -1,14 +1,15 @@
 import type {
   ActivityState,
-  AlertKind,
   Fix,
   FixAccuracy,
   FoundPlace,
   GeoPoint,
   PermissionStatus,
+  ListedAlert,
   MapsFailure,
   PermissionStep,
   Regional,
+  WantedAlert,
 } from '../core/model';
 
 export type Unsubscribe = () => void;
@@ -38,48 +39,39 @@ export interface MapsProvider {
   ): Promise<{ driveSec: number; computedAt: number }>;
 }
 
+/** There is one for notifications and one for alarms. */
 export interface AlertScheduler {
   /**
-   * Replaces the pending alert of this trip and kind, and resolves to its
-   * systemRequestId. A time that has passed means at once.
+   * A time that has passed means at once. A notification replaces the pending
+   * one with its id; an alarm whose id is still held is refused.
    */
-  schedule(
-    tripId: string,
-    kind: AlertKind,
-    fireAt: number,
-    wording: { title: string; body: string },
-  ): Promise<string>;
-  /** Withdraws one pending alert. */
-  cancel(systemRequestId: string): Promise<void>;
-  /** Clears the trip's pending and delivered alerts. */
+  schedule(alert: WantedAlert): Promise<void>;
+  /** Withdraws an alert if it is pending, and clears or silences it if it has rung. */
+  cancel(id: string): Promise<void>;
   cancelAll(tripId: string): Promise<void>;
-  isPending(systemRequestId: string): Promise<boolean>;
-  /** The trips that have a pending or delivered alert. */
-  listTripIds(): Promise<string[]>;
+  list(): Promise<ListedAlert[]>;
 }
 
 export interface LiveActivity {
   /** The trip whose activity can still be updated: not ended, not dismissed. */
   runningTripId(): Promise<string | null>;
   /**
-   * Ends any other activity first. Resolves false if the user has turned Live
+   * Replaces any other activity. Resolves false if the user has turned Live
    * Activities off. Rejects in the background, except during a voice request.
    */
   start(tripId: string, state: ActivityState): Promise<boolean>;
-  /** Does nothing if none is running. */
-  update(state: ActivityState): Promise<void>;
+  /** Resolves false if none is running. */
+  update(state: ActivityState): Promise<boolean>;
   /** Removes every activity of the app at once. */
   end(): Promise<void>;
 }
 
 export interface Positioning {
-  /** One watch at a time. It keeps the app running in the background. */
-  watch(accuracy: FixAccuracy, onFix: (fix: Fix) => void): Unsubscribe;
-  currentFix(wanted: {
-    accuracy: FixAccuracy;
-    maxAgeMs: number;
-    timeoutMs: number;
-  }): Promise<Fix>;
+  /** Starts, changes or stops the one watch. It keeps the app running in the background. */
+  setAccuracy(accuracy: FixAccuracy | null): void;
+  /** A watch can fall silent on a still phone. This asks for a one-off fix, which can take 10 s. */
+  requestFix(): void;
+  onFix(listener: (fix: Fix) => void): Unsubscribe;
   /** Whether a long move relaunches a terminated app. Outlives the process. */
   setRelaunchOnMove(isOn: boolean): Promise<void>;
 }
@@ -97,6 +89,8 @@ export interface Lifecycle {
   isForeground(): boolean;
   /** Called on entering the background, and each time the app becomes active. */
   onChange(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Puts off suspension until the returned function is called, for about 30 s at most. */
+  beginBackgroundTask(): () => void;
 }
 
 export interface RegionalSettings {
@@ -122,7 +116,8 @@ export type ClipboardReading =
 export type VoiceRequest =
   | { kind: 'start'; place: string; deadline: number; replaceTripId?: string }
   | { kind: 'returnHere'; deadline: number; replaceTripId?: string }
-  | { kind: 'onMyWay' }
+  /** An alert's button names its trip; Siri means whichever is running. */
+  | { kind: 'onMyWay'; tripId?: string }
   | { kind: 'cancel' };
 
 export type VoiceReply =
@@ -141,6 +136,7 @@ export interface Phone {
   clock: Clock;
   maps: MapsProvider;
   alerts: AlertScheduler;
+  alarms: AlertScheduler;
   liveActivity: LiveActivity;
   positioning: Positioning;
   permissions: Permissions;

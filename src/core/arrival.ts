@@ -1,65 +1,53 @@
-import { metresBetween, metresMoved } from './geo';
+import { isLeaveAlertOwed } from './alerts/times';
+import { isAccurate, isFresh, isRecent } from './fixes';
 import { parkBy } from './leaveTime';
-import type { Fix, RunningTrip } from './model';
-import {
-  ARRIVAL_ACCURACY_M,
-  ARRIVAL_RADIUS_M,
-  ARRIVAL_STAY,
-  ARRIVAL_WINDOW,
-  MOVE_M,
-  OVERDUE_AFTER,
-  USABLE_FIX_AGE,
-} from './thresholds';
-import { ageOf, isFresh, type Tracking } from './tracking';
-import { destinationOf } from './trip';
+import { ARRIVAL_STAY, ARRIVAL_WINDOW, STANDSTILL } from './thresholds';
+import type { Running } from './tracking';
 
-export const showsAway = (trip: RunningTrip, fix: Fix) =>
-  metresMoved(destinationOf(trip), fix) > MOVE_M;
-
-const showsInside = (trip: RunningTrip, fix: Fix) =>
-  fix.accuracyM <= ARRIVAL_ACCURACY_M &&
-  metresBetween(destinationOf(trip), fix) <= ARRIVAL_RADIUS_M;
-
-export function insideSinceAfter(
-  trip: RunningTrip,
-  { fix: previous, insideSince }: Tracking,
-  fix: Fix,
-  now: number,
-): number | null {
-  // The phone may have been anywhere while no fixes came.
-  const stay =
-    previous && ageOf(previous, now) <= OVERDUE_AFTER ? insideSince : null;
-  if (showsInside(trip, fix)) return stay ?? now;
-  const isOnlyVague =
-    fix.accuracyM > ARRIVAL_ACCURACY_M &&
-    metresMoved(destinationOf(trip), fix) <= ARRIVAL_RADIUS_M;
-  return isOnlyVague ? stay : null;
+function stayOf({ trip, tracking }: Running) {
+  if (trip.proximity === 'away') return null;
+  return trip.proximity === 'there'
+    ? tracking.stays.inside
+    : tracking.stays.standing;
 }
 
-/** When staying put at the destination will count as having arrived. */
-export function arrivalDueAt(
-  trip: RunningTrip,
-  { insideSince }: Tracking,
-): number | null {
-  if (insideSince === null) return null;
-  if (trip.state === 'onMyWay') return insideSince;
-  if (!trip.hasBeenAway) return trip.deadline;
-  return Math.max(insideSince + ARRIVAL_STAY, parkBy(trip) - ARRIVAL_WINDOW);
-}
+const hasNeverLeft = ({ trip }: Running) =>
+  trip.state !== 'onMyWay' && !trip.hasBeenAway;
 
-/** When the phone got there, or null if the trip goes on. */
-export function arrivedAt(
-  trip: RunningTrip,
-  tracking: Tracking,
-  now: number,
-): number | null {
-  const dueAt = arrivalDueAt(trip, tracking);
-  const { fix } = tracking;
-  if (dueAt === null || now < dueAt || !fix || !showsInside(trip, fix))
-    return null;
-  if (trip.state !== 'onMyWay' && !trip.hasBeenAway) {
-    return ageOf(fix, now) < USABLE_FIX_AGE ? trip.deadline : null;
+/** When staying put will count as having arrived, or Infinity. */
+export function arrivalDueAt(running: Running, now: number): number {
+  const { trip } = running;
+  const since = stayOf(running)?.firstFix.at;
+  if (since === undefined) return Infinity;
+
+  if (trip.proximity === 'there') {
+    if (trip.state === 'onMyWay') return since;
+    if (hasNeverLeft(running)) return trip.deadline;
+    return Math.max(since + ARRIVAL_STAY, parkBy(trip) - ARRIVAL_WINDOW);
   }
-  // Arriving withdraws the alerts, so it never rests on where the phone was a while ago.
-  return isFresh(fix, now) ? tracking.insideSince : null;
+  if (!trip.hasBeenFar) return Infinity;
+  if (trip.state !== 'onMyWay')
+    return Math.max(since + STANDSTILL, trip.deadline);
+  return isLeaveAlertOwed(trip, now) ? Infinity : since + STANDSTILL;
+}
+
+export function hasArrived(running: Running, now: number): boolean {
+  const { fix } = running.tracking;
+  if (now < arrivalDueAt(running, now) || !fix || !isAccurate(fix))
+    return false;
+  // Arriving withdraws the alerts, so while any may be left it never rests on an old fix.
+  return hasNeverLeft(running) ? isRecent(fix, now) : isFresh(fix, now);
+}
+
+/** When the phone got there, for a trip that ends now as arrived. Null if nobody saw. */
+export function arrivedAt(running: Running, now: number): number | null {
+  const { trip, tracking } = running;
+  const stay = stayOf(running);
+  if (!stay || !tracking.fix || !isRecent(tracking.fix, now)) return now;
+  if (hasNeverLeft(running)) {
+    return stay.firstFix.at <= trip.deadline
+      ? Math.min(trip.deadline, now)
+      : null;
+  }
+  return stay.isTimed ? stay.firstFix.at : null;
 }

@@ -1,41 +1,50 @@
+import { nextReminderAt } from './alerts/reminders';
 import { arrivalDueAt } from './arrival';
-import { metresMoved } from './geo';
+import { metresMoved } from './fixes';
 import type { RunningTrip } from './model';
 import {
   FINAL_CADENCE,
   FINAL_STRETCH,
   MOVE_M,
   SHORTEST_GAP,
+  SMALLEST_SHIFT,
   USUAL_CADENCE,
 } from './thresholds';
-import type { Tracking } from './tracking';
+import type { Running } from './tracking';
 
 function nextByClock(trip: RunningTrip, lastAttemptAt: number): number {
   const usual = lastAttemptAt + USUAL_CADENCE;
+  if (trip.state === 'onMyWay') {
+    // An ETA that has come without the car needs a new one.
+    const isEtaAhead = trip.etaAt >= lastAttemptAt;
+    return isEtaAhead
+      ? Math.min(usual, Math.max(trip.etaAt, lastAttemptAt + SMALLEST_SHIFT))
+      : usual;
+  }
   const hurried = Math.max(
     lastAttemptAt + FINAL_CADENCE,
     trip.leaveAt - FINAL_STRETCH,
   );
-  const isFinalStretch = trip.state !== 'onMyWay' && hurried <= trip.leaveAt;
-  return isFinalStretch ? Math.min(usual, hurried) : usual;
+  return hurried <= trip.leaveAt ? Math.min(usual, hurried) : usual;
 }
 
 /** Counts from the last attempt and not the last result, so being offline is no tight loop. */
-export function nextRecalculationAt(
-  trip: RunningTrip,
-  tracking: Tracking,
-): number {
-  const { fix, askedFrom, lastAttemptAt } = tracking;
-  if (tracking.isAsking) return Infinity;
+export function nextRecalculationAt(running: Running, now: number): number {
+  const { fix, askedFrom, lastAttemptAt, isRecalculating, isTriggered } =
+    running.tracking;
+  if (isRecalculating) return Infinity;
   if (lastAttemptAt === null) return -Infinity;
 
   const earliest = lastAttemptAt + SHORTEST_GAP;
   const hasMoved = fix !== null && metresMoved(askedFrom, fix) >= MOVE_M;
-  if (tracking.isTriggered || hasMoved) return earliest;
+  if (isTriggered || hasMoved) return earliest;
 
-  // A recalculation takes a fresh fix, which is what confirms an arrival.
-  const arrival = arrivalDueAt(trip, tracking) ?? Infinity;
-  const confirmAt =
-    arrival > lastAttemptAt ? Math.max(arrival, earliest) : Infinity;
-  return Math.min(nextByClock(trip, lastAttemptAt), confirmAt);
+  // A recalculation takes a fresh fix, which is what an arrival and a reminder need.
+  const forFix = (dueAt: number) =>
+    dueAt > lastAttemptAt ? Math.max(dueAt, earliest) : Infinity;
+  return Math.min(
+    nextByClock(running.trip, lastAttemptAt),
+    forFix(arrivalDueAt(running, now)),
+    forFix(nextReminderAt(running, now)),
+  );
 }

@@ -1,48 +1,48 @@
 import type {
   Fix,
-  GeoPoint,
   PermissionStatus,
-  MapsFailure,
+  PermissionStep,
   ScheduledAlert,
   Settings,
 } from './model';
+import type { Save } from './save';
 import type { Records } from './state';
-import type { RecalculationFailure } from './tracking';
-import type { TrafficAnswers } from './traffic';
-import type { SavedPlan } from './trip';
+import type { TrafficQuestion, TrafficReport } from './traffic';
 
 /** Events about the running trip. With none running they change nothing. */
 export type TripEvent =
   | { type: 'fixReceived'; fix: Fix }
-  | { type: 'attemptStarted' }
-  | { type: 'attemptAbandoned' }
+  | { type: 'recalculationStarted' }
+  | { type: 'recalculationAbandoned' }
   | {
-      type: 'attemptEnded';
-      origin: GeoPoint;
-      answers: TrafficAnswers;
-      failure: MapsFailure | null;
-      /** Whether the origin came from a fresh fix. */
-      isPlaced: boolean;
+      type: 'recalculationEnded';
+      question: TrafficQuestion;
+      report: TrafficReport;
     }
-  | { type: 'departed' }
+  | { type: 'markedOnMyWay' }
+  | { type: 'markedNotLeft' }
   | { type: 'activityStarted' }
+  | { type: 'activityUpdated' }
   | { type: 'activityDismissed' };
 
 export type PlannerEvent =
   | TripEvent
   | { type: 'timePassed' }
   | { type: 'restored'; records: Records }
+  | { type: 'saved'; save: Save }
   | {
-      type: 'saved';
-      saved: SavedPlan;
-      askedAt: number;
-      fix: Fix | null;
-      failure: RecalculationFailure | null;
+      type: 'saveFailed';
+      destinationName: string;
+      isEdit: boolean;
+      isSpoken: boolean;
     }
-  | { type: 'ended'; as: 'arrived' | 'cancelled' }
+  | { type: 'markedArrived' }
+  | { type: 'cancelled' }
   | { type: 'foregroundChanged'; isForeground: boolean }
   | { type: 'permissionsRead'; permissionStatus: PermissionStatus }
-  | { type: 'alertsAccepted'; alerts: readonly ScheduledAlert[] }
+  | { type: 'permissionRequested'; step: PermissionStep }
+  | { type: 'alertScheduled'; alert: ScheduledAlert }
+  | { type: 'alertCancelled'; id: string }
   | { type: 'historyEntryDeleted'; id: string }
   | { type: 'historyCleared' }
   | { type: 'settingsChanged'; changes: Partial<Settings> };

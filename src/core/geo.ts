@@ -1,4 +1,4 @@
-import type { Fix, GeoPoint, RunningTrip } from './model';
+import type { GeoPoint } from './model';
 
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -16,20 +16,3 @@ export function metresBetween(a: GeoPoint, b: GeoPoint): number {
 
 export const isOnEarth = ({ lat, lng }: GeoPoint) =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-
-/** iOS marks an invalid position with a negative accuracy. */
-export const isPossibleFix = (fix: Fix) =>
-  isOnEarth(fix) &&
-  fix.accuracyM >= 0 &&
-  Number.isFinite(fix.accuracyM + fix.at);
-
-/** A move smaller than the fix's own accuracy is no move. */
-export function metresMoved(from: GeoPoint, fix: Fix): number {
-  const metres = metresBetween(from, fix);
-  return metres < fix.accuracyM ? 0 : metres;
-}
-
-export const tripOrigin = (trip: RunningTrip): GeoPoint => ({
-  lat: trip.originLat,
-  lng: trip.originLng,
-});

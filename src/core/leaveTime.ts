@@ -1,10 +1,18 @@
-import type { RunningTrip } from './model';
-import { DRIVE_PER_BUFFER, MINUTE_LIMITS, SMALLEST_SHIFT } from './thresholds';
+import {
+  DRIVE_PER_BUFFER,
+  MINUTE_LIMITS,
+  SMALLEST_SUGGESTED_BUFFER_MIN,
+} from './thresholds';
 import { MINUTE, SECOND } from './time/units';
 
 export interface Goal {
   deadline: number;
   bufferMin: number;
+}
+
+export interface LeaveTimes {
+  readyAt: number;
+  leaveAt: number;
 }
 
 /** When the car must be there, so that the buffer still fits. */
@@ -17,7 +25,7 @@ export const leaveAtFor = (goal: Goal, driveSec: number) =>
 export function leaveTimes(
   goal: Goal & { warningMin: number },
   driveSec: number,
-) {
+): LeaveTimes {
   const leaveAt = leaveAtFor(goal, driveSec);
   return { leaveAt, readyAt: leaveAt - goal.warningMin * MINUTE };
 }
@@ -25,41 +33,18 @@ export function leaveTimes(
 /** Rounded up, so that it adds up with a leave time that is rounded down. */
 export const driveMinutes = (driveSec: number) => Math.ceil(driveSec / 60);
 
-/** Rounded up, as lateness is, so that the two add up on screen. */
-export const shownEta = (etaAt: number) => Math.ceil(etaAt / MINUTE) * MINUTE;
-
 export const minutesPast = (instant: number, now: number) =>
   Math.max(0, Math.floor((now - instant) / MINUTE));
-
-/** Whole minutes between the ETA plus buffer and the deadline; negative when late. */
-export const minutesToSpare = (goal: Goal, etaAt: number) =>
-  Math.floor((parkBy(goal) - etaAt) / MINUTE);
-
-export const minutesLateOnTheWay = (goal: Goal, etaAt: number) =>
-  Math.max(0, -minutesToSpare(goal, etaAt));
-
-export function minutesLate(trip: RunningTrip, now: number): number | null {
-  if (trip.etaAt !== null) return minutesLateOnTheWay(trip, trip.etaAt);
-  return trip.state === 'leave' ? minutesPast(trip.leaveAt, now) : null;
-}
 
 /** Null when the buffer is big enough already. */
 export function suggestedBuffer(
   driveSec: number,
   bufferMin: number,
 ): number | null {
+  const tenth = driveMinutes(driveSec / DRIVE_PER_BUFFER);
   const suggestion = Math.min(
-    Math.ceil(driveSec / (60 * DRIVE_PER_BUFFER)),
+    Math.max(tenth, SMALLEST_SUGGESTED_BUFFER_MIN),
     MINUTE_LIMITS.bufferMin.max,
   );
   return bufferMin < suggestion ? suggestion : null;
-}
-
-/** How far the shown leave time has moved since the save; negative is earlier. */
-export function leaveShiftMinutes({
-  leaveAt,
-  savedLeaveAt,
-}: RunningTrip): number {
-  if (Math.abs(leaveAt - savedLeaveAt) < SMALLEST_SHIFT) return 0;
-  return Math.floor(leaveAt / MINUTE) - Math.floor(savedLeaveAt / MINUTE);
 }

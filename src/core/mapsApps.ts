@@ -1,4 +1,4 @@
-import type { FoundPlace, MapsApp } from './model';
+import type { FoundPlace, MapsApp, Settings } from './model';
 
 export const MAPS_APP_NAMES: Record<MapsApp, string> = {
   apple: 'Apple Maps',
@@ -25,3 +25,18 @@ export function directionsUrl(app: MapsApp, place: FoundPlace): string {
       return `osmandmaps://navigate?lat=${lat}&lon=${lng}&title=${encodeName(place.name)}`;
   }
 }
+
+/** The app that opens without asking, if there is one and it is still installed. */
+export const preferredMapsApp = (
+  settings: Settings,
+  installed: readonly MapsApp[],
+) =>
+  installed.find(
+    app => settings.alwaysUsePreferred && app === settings.preferredMapsApp,
+  ) ?? null;
+
+/** Null goes back to asking each time. */
+export const mapsAppSettings = (app: MapsApp | null): Partial<Settings> => ({
+  preferredMapsApp: app,
+  alwaysUsePreferred: app !== null,
+});

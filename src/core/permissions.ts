@@ -1,17 +1,35 @@
-import type { PermissionStatus, PermissionStep } from './model';
+import type { PermissionStatus, PermissionStep, Settings } from './model';
 
-/** The first question still open. iOS offers "always" only on top of while-in-use. */
+export const isLocationAllowed = (status: PermissionStatus | null) =>
+  status?.location === 'always' || status?.location === 'whileInUse';
+
+export const isLocationPrecise = (status: PermissionStatus | null) =>
+  status?.isLocationPrecise ?? true;
+
+/** The first question still open, among those not just `asked`. iOS offers Always only on top of While Using. */
 export function nextPermissionStep(
-  permissionStatus: PermissionStatus,
+  status: PermissionStatus,
+  {
+    hasAskedForAlways,
+    hasAlarm,
+  }: { hasAskedForAlways: boolean; hasAlarm: boolean },
   asked: readonly PermissionStep[],
 ): PermissionStep | null {
   const isOpen: Record<PermissionStep, boolean> = {
-    whileInUse: permissionStatus.location === 'notAsked',
-    always:
-      permissionStatus.location === 'whileInUse' &&
-      asked.includes('whileInUse'),
-    notifications: permissionStatus.notifications === 'notAsked',
+    whileInUse: status.location === 'notAsked',
+    always: status.location === 'whileInUse' && !hasAskedForAlways,
+    notifications: status.notifications === 'notAsked',
+    alarms: status.alarms === 'notAsked' && hasAlarm,
   };
   const steps = Object.keys(isOpen) as PermissionStep[];
   return steps.find(step => isOpen[step] && !asked.includes(step)) ?? null;
 }
+
+/** "Allow Once" lapses, and then both location questions are open again. */
+export const settingsAfterAsking = (
+  settings: Settings,
+  step: PermissionStep,
+): Settings =>
+  step === 'always' || step === 'whileInUse'
+    ? { ...settings, hasAskedForAlways: step === 'always' }
+    : settings;

@@ -1,37 +1,32 @@
-import type { Phase, RunningState, RunningTrip } from './model';
-import { STEP_BACK_MARGIN } from './thresholds';
+import { isAhead, isReadyAlertSkipped } from './alerts/times';
+import type { AlertTimes, Phase, RunningTrip, TripInPhase } from './model';
+import { shownTimes } from './shownTimes';
 
-export type Boundaries = Pick<RunningTrip, 'readyAt' | 'leaveAt'>;
+/** A phase begins with its alert, so the colour and the alerts cannot disagree. */
+export function phaseAt(alerts: AlertTimes, now: number): Phase {
+  if (!isAhead(alerts.leaveAlertAt, now)) return 'leave';
+  return isAhead(alerts.readyAlertAt, now) ? 'relax' : 'getReady';
+}
 
-export const isWellAhead = (instant: number, now: number) =>
-  instant - now >= STEP_BACK_MARGIN;
-
-/** A phase begins on time, and is only given up once its start is well ahead again. */
-export function phaseAt(
-  times: Boundaries,
-  now: number,
-  before: RunningState = 'relax',
-): Phase {
-  const hasBegun = (start: number, wasIn: boolean) =>
-    wasIn ? !isWellAhead(start, now) : now >= start;
-
-  if (hasBegun(times.leaveAt, before === 'leave')) return 'leave';
-  return hasBegun(times.readyAt, before !== 'relax') ? 'getReady' : 'relax';
+/** The same object if the phase has not changed. */
+export function withCurrentPhase(trip: TripInPhase, now: number): TripInPhase {
+  const state = phaseAt(trip, now);
+  if (state === trip.state) return trip;
+  const neverRang = trip.state === 'relax' && isReadyAlertSkipped(trip);
+  return { ...trip, state, readyAlertAt: neverRang ? null : trip.readyAlertAt };
 }
 
 /** The stretch of time that the countdown and its ring run through. */
 export function phaseSpan(trip: RunningTrip): { from: number; to: number } {
+  if (trip.state === 'onMyWay')
+    return { from: trip.departedAt, to: trip.etaAt };
+  const { readyAt, leaveAt } = shownTimes(trip);
   switch (trip.state) {
     case 'relax':
-      return { from: trip.savedAt, to: trip.readyAt };
+      return { from: trip.savedAt, to: readyAt };
     case 'getReady':
-      return { from: trip.readyAt, to: trip.leaveAt };
+      return { from: readyAt, to: leaveAt };
     case 'leave':
-      return { from: trip.leaveAt, to: trip.deadline };
-    case 'onMyWay':
-      return {
-        from: trip.departedAt ?? trip.savedAt,
-        to: trip.etaAt ?? trip.deadline,
-      };
+      return { from: leaveAt, to: trip.deadline };
   }
 }

@@ -1,40 +1,34 @@
-import { arrivedAt } from './arrival';
+import { withCancelled, withScheduled } from './alerts/changes';
+import { arrivedAt, hasArrived } from './arrival';
 import type { PlannerEvent } from './events';
 import type { Ending } from './model';
-import { phaseAt } from './phases';
-import { applyTripEvent, withFix, withTracking, withTrip } from './running';
-import { type PlannerState, withRecords } from './state';
+import { settingsAfterAsking } from './permissions';
+import { applyTripEvent, catchUpTrip } from './running';
+import { savedTrip } from './save';
+import { type PlannerState, restored } from './state';
 import { HISTORY_LENGTH } from './thresholds';
-import { trackingFor } from './tracking';
-import { endedTrip, expiryOf, plannedTrip } from './trip';
+import { withTracking } from './tracking';
+import { endedTrip, expiryOf } from './trip';
 
 function end(state: PlannerState, ending: Ending, at: number): PlannerState {
-  if (!state.running) return state;
-  const history = [endedTrip(state.running.trip, ending, at), ...state.history];
-  return { ...state, running: null, history: history.slice(0, HISTORY_LENGTH) };
+  const { running } = state;
+  if (!running) return state;
+  const ended = endedTrip(
+    running.trip,
+    ending,
+    at,
+    ending === 'arrived' ? arrivedAt(running, at) : null,
+  );
+  const history = [ended, ...state.history].slice(0, HISTORY_LENGTH);
+  return { ...state, running: null, history, alerts: [] };
 }
 
 function catchUp(state: PlannerState, now: number): PlannerState {
-  let { running } = state;
-  if (!running) return state;
-  const { trip, tracking } = running;
-
-  if (now >= expiryOf(trip)) return end(state, 'expired', expiryOf(trip));
-  const arrival = arrivedAt(trip, tracking, now);
-  if (arrival !== null) return end(state, 'arrived', arrival);
-
-  const phase =
-    trip.state === 'onMyWay' ? trip.state : phaseAt(trip, now, trip.state);
-  if (phase !== trip.state) running = withTrip(running, { state: phase });
-
-  const wasClockSetBack = (tracking.lastAttemptAt ?? now) > now;
-  if (wasClockSetBack) {
-    running = withTracking(running, {
-      lastAttemptAt: null,
-      isAsking: false,
-      insideSince: null,
-    });
-  }
+  if (!state.running) return state;
+  const expiry = expiryOf(state.running.trip);
+  if (now >= expiry) return end(state, 'expired', expiry);
+  if (hasArrived(state.running, now)) return end(state, 'arrived', now);
+  const running = catchUpTrip(state.running, now);
   return running === state.running ? state : { ...state, running };
 }
 
@@ -48,35 +42,46 @@ function apply(
     case 'timePassed':
       return state;
     case 'restored':
-      return withRecords(state, event.records);
+      return { ...state, ...restored(event.records) };
     case 'saved': {
-      const edited = running?.trip.id === event.saved.id ? running.trip : null;
-      const trip = plannedTrip(event.saved, edited, now);
-      const tracking = {
-        ...trackingFor(trip, event.askedAt),
-        failure: event.failure,
-      };
+      const isEdit = running?.trip.id === event.save.id;
       return {
-        ...(edited ? state : end(state, 'cancelled', now)),
-        running: event.fix
-          ? withFix({ trip, tracking }, event.fix, now)
-          : { trip, tracking },
+        ...(isEdit ? state : end(state, 'cancelled', now)),
+        running: savedTrip(state, event.save, now),
+        hasSavedTrip: true,
+        failedSave: null,
       };
     }
-    case 'ended':
-      return end(state, event.as, now);
-    case 'foregroundChanged': {
-      const { isForeground } = event;
-      const opened =
-        running && isForeground
-          ? withTracking(running, { isTriggered: true })
-          : running;
-      return { ...state, isForeground, running: opened };
+    case 'saveFailed': {
+      const { destinationName, isEdit, isSpoken } = event;
+      return isSpoken || state.isForeground
+        ? state
+        : { ...state, failedSave: { destinationName, isEdit, at: now } };
     }
+    case 'markedArrived':
+      return end(state, 'arrived', now);
+    case 'cancelled':
+      return end(state, 'cancelled', now);
+    case 'foregroundChanged':
+      if (!event.isForeground) return { ...state, isForeground: false };
+      return {
+        ...state,
+        isForeground: true,
+        openedAt: state.isForeground ? state.openedAt : now,
+        failedSave: null,
+        running: running && withTracking(running, { isTriggered: true }),
+      };
     case 'permissionsRead':
       return { ...state, permissionStatus: event.permissionStatus };
-    case 'alertsAccepted':
-      return { ...state, alerts: event.alerts };
+    case 'permissionRequested':
+      return {
+        ...state,
+        settings: settingsAfterAsking(state.settings, event.step),
+      };
+    case 'alertScheduled':
+      return { ...state, alerts: withScheduled(state.alerts, event.alert) };
+    case 'alertCancelled':
+      return { ...state, alerts: withCancelled(state.alerts, event.id, now) };
     case 'historyEntryDeleted':
       return {
         ...state,
@@ -88,7 +93,7 @@ function apply(
       return { ...state, settings: { ...state.settings, ...event.changes } };
     default:
       return running
-        ? { ...state, running: applyTripEvent(running, event, now) }
+        ? { ...state, running: applyTripEvent(running, event, state, now) }
         : state;
   }
 }

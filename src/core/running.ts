@@ -1,78 +1,99 @@
-import { insideSinceAfter, showsAway } from './arrival';
+import { withActivityRequested } from './activity';
+import { isReminderDue } from './alerts/reminders';
+import { stallsAt } from './departure';
 import type { TripEvent } from './events';
-import { isPossibleFix } from './geo';
-import type { Fix, RunningTrip } from './model';
-import type { Running } from './state';
-import { USABLE_FIX_AGE } from './thresholds';
-import { ageOf, failureAfter, type Tracking } from './tracking';
-import { chooseDrive } from './traffic';
-import { departedTrip, recalculatedTrip, trafficQuestionOf } from './trip';
+import { withFix } from './movement';
+import { markNotLeft, markOnMyWay, withdrawDeparture } from './onTheWay';
+import { isLocationPrecise } from './permissions';
+import { withCurrentPhase } from './phases';
+import { withoutWildFix, withTrafficReport } from './recalculation';
+import type { PlannerState } from './state';
+import {
+  bestOrigin,
+  type Running,
+  trackingFor,
+  withTracking,
+} from './tracking';
 
-export const withTracking = (
-  { trip, tracking }: Running,
-  changes: Partial<Tracking>,
-): Running => ({
-  trip,
-  tracking: { ...tracking, ...changes },
-});
-
-export const withTrip = (
-  { trip, tracking }: Running,
-  changes: Partial<RunningTrip>,
-): Running => ({
-  trip: { ...trip, ...changes },
-  tracking,
-});
-
-export function withFix(running: Running, fix: Fix, now: number): Running {
-  if (!isPossibleFix(fix) || ageOf(fix, now) >= USABLE_FIX_AGE) return running;
+/** After the clock is set back, what is known about the last minutes lies in the future. */
+function withSoundClock(running: Running, now: number): Running {
   const { trip, tracking } = running;
-  const insideSince = insideSinceAfter(trip, tracking, fix, now);
-  const placed = withTracking(running, { fix, insideSince });
-  const isFirstTimeAway = !trip.hasBeenAway && showsAway(trip, fix);
-  return isFirstTimeAway ? withTrip(placed, { hasBeenAway: true }) : placed;
+  return (tracking.lastAttemptAt ?? now) > now
+    ? { trip, tracking: trackingFor(trip, null) }
+    : running;
 }
+
+const withoutStalledDeparture = (running: Running, now: number) =>
+  stallsAt(running, now) <= now ? withdrawDeparture(running, now) : running;
+
+function withPhase(running: Running, now: number): Running {
+  if (running.trip.state === 'onMyWay') return running;
+  const { tracking } = running;
+  const trip = withCurrentPhase(running.trip, now);
+  return trip === running.trip
+    ? running
+    : { trip, tracking: { ...tracking, phaseOrigin: bestOrigin(tracking) } };
+}
+
+const withReminder = (running: Running, now: number): Running =>
+  isReminderDue(running, now)
+    ? { ...running, trip: { ...running.trip, reminderAt: now } }
+    : running;
+
+const CATCH_UP_STEPS = [
+  withSoundClock,
+  withoutWildFix,
+  withoutStalledDeparture,
+  withPhase,
+  withReminder,
+];
+
+/** The same object if nothing has fallen due. */
+export const catchUpTrip = (running: Running, now: number) =>
+  CATCH_UP_STEPS.reduce((caughtUp, step) => step(caughtUp, now), running);
 
 export function applyTripEvent(
   running: Running,
   event: TripEvent,
+  { permissionStatus, isForeground }: PlannerState,
   now: number,
 ): Running {
   const { trip, tracking } = running;
   switch (event.type) {
     case 'fixReceived':
-      return withFix(running, event.fix, now);
-    case 'attemptStarted':
+      return withFix(
+        running,
+        event.fix,
+        isLocationPrecise(permissionStatus),
+        now,
+      );
+    case 'recalculationStarted':
       return withTracking(running, {
         lastAttemptAt: now,
-        isAsking: true,
+        isRecalculating: true,
         isTriggered: false,
       });
-    case 'attemptAbandoned':
-      return tracking.isAsking
-        ? withTracking(running, { isAsking: false, isTriggered: true })
+    case 'recalculationAbandoned':
+      return tracking.isRecalculating
+        ? withTracking(running, { isRecalculating: false, isTriggered: true })
         : running;
-    case 'attemptEnded': {
-      const { origin, answers, failure, isPlaced } = event;
-      const drive = chooseDrive(trafficQuestionOf(trip), answers, now);
-      return {
-        trip: drive ? recalculatedTrip(trip, drive, origin, now) : trip,
-        tracking: {
-          ...tracking,
-          askedFrom: origin,
-          isAsking: false,
-          failure: failureAfter(drive, failure, isPlaced),
-        },
-      };
-    }
-    case 'departed':
-      return {
-        trip: departedTrip(trip, now),
-        tracking: { ...tracking, isAsking: false, isTriggered: true },
-      };
+    case 'recalculationEnded':
+      return withTrafficReport(running, event.question, event.report, now);
+    case 'markedOnMyWay':
+      return markOnMyWay(
+        isForeground ? withActivityRequested(running) : running,
+        now,
+      );
+    case 'markedNotLeft':
+      return markNotLeft(running, now);
     case 'activityStarted':
-      return withTrip(running, { activityStartedAt: now });
+      return {
+        trip: { ...trip, activityStartedAt: now },
+        tracking: { ...tracking, isActivityRequested: false },
+      };
+    case 'activityUpdated':
+      return withTracking(running, { isActivityRequested: false });
     case 'activityDismissed':
-      return withTrip(running, { isActivityDismissed: true });
+      return { trip: { ...trip, isActivityDismissed: true }, tracking };
   }
 }

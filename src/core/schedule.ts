@@ -1,58 +1,63 @@
+import { nextReminderAt } from './alerts/reminders';
+import { activityEndsAt } from './activity';
 import { arrivalDueAt } from './arrival';
 import { nextRecalculationAt } from './cadence';
-import type { FixAccuracy, PermissionStatus, RunningTrip } from './model';
+import { stallsAt } from './departure';
+import type { FixAccuracy } from './model';
+import { isLocationAllowed } from './permissions';
 import type { PlannerState } from './state';
 import { LIVE_TRAFFIC_HORIZON } from './thresholds';
 import { isLeavingFarOff } from './traffic';
 import { expiryOf } from './trip';
 
-export const isLocationAllowed = (permissionStatus: PermissionStatus | null) =>
-  permissionStatus?.location === 'always' ||
-  permissionStatus?.location === 'whileInUse';
-
-const mayFollow = ({ permissionStatus, isForeground }: PlannerState) =>
-  permissionStatus?.location === 'always' ||
-  (isForeground && isLocationAllowed(permissionStatus));
-
-/** Days of precise location would drain the battery for nothing. */
-export function accuracyFor(trip: RunningTrip, now: number): FixAccuracy {
-  if (trip.state === 'onMyWay') return 'exact';
-  return isLeavingFarOff(trip.leaveAt, now) ? 'coarse' : 'near';
+/** The running trip, if the app may follow the phone just now. */
+function followed({ running, permissionStatus, isForeground }: PlannerState) {
+  const mayFollow = isForeground
+    ? isLocationAllowed(permissionStatus)
+    : permissionStatus?.location === 'always';
+  return mayFollow ? running : null;
 }
 
-export const wantedWatch = (
+/** Null for no watch. Days of precise location would drain the battery for nothing. */
+export function watchAccuracy(
   state: PlannerState,
   now: number,
-): FixAccuracy | null =>
-  state.running && mayFollow(state)
-    ? accuracyFor(state.running.trip, now)
-    : null;
+): FixAccuracy | null {
+  const trip = followed(state)?.trip;
+  if (!trip) return null;
+  if (trip.state === 'onMyWay') return 'exact';
+  return isLeavingFarOff(trip, trip.driveSec, now) ? 'coarse' : 'near';
+}
 
-/** Stays on while the grants are unknown: that relaunch may be what is running now. */
-export const wantsRelaunchOnMove = ({
+/** Stays on while the permissions are unknown: that relaunch may be what is running now. */
+export const shouldRelaunchOnMove = ({
   running,
   permissionStatus,
 }: PlannerState) =>
   running !== null &&
   (permissionStatus === null || permissionStatus.location === 'always');
 
-export const recalculationDueAt = (state: PlannerState) =>
-  state.running && mayFollow(state)
-    ? nextRecalculationAt(state.running.trip, state.running.tracking)
-    : Infinity;
+export function recalculationDueAt(state: PlannerState, now: number): number {
+  const running = followed(state);
+  return running ? nextRecalculationAt(running, now) : Infinity;
+}
 
 /** The next instant at which time alone changes something, or Infinity. */
 export function nextWakeAt(state: PlannerState, now: number): number {
-  if (!state.running) return Infinity;
-  const { trip, tracking } = state.running;
+  const { running } = state;
+  if (!running) return Infinity;
+  const { trip } = running;
   const ahead = (instant: number | null) =>
     instant !== null && instant > now ? instant : Infinity;
   return Math.min(
-    ahead(recalculationDueAt(state)),
+    ahead(recalculationDueAt(state, now)),
     ahead(trip.leaveAt - LIVE_TRAFFIC_HORIZON),
-    ahead(trip.readyAt),
-    ahead(trip.leaveAt),
-    ahead(arrivalDueAt(trip, tracking)),
+    ahead(trip.readyAlertAt),
+    ahead(trip.leaveAlertAt),
+    ahead(nextReminderAt(running, now)),
+    ahead(stallsAt(running, now)),
+    ahead(arrivalDueAt(running, now)),
+    ahead(activityEndsAt(trip)),
     expiryOf(trip),
   );
 }

@@ -5,7 +5,7 @@ import type {
   ScheduledAlert,
   Settings,
 } from './model';
-import { type Tracking, trackingFor } from './tracking';
+import { type Running, trackingFor } from './tracking';
 
 /** What outlives the app. */
 export interface Records {
@@ -15,16 +15,23 @@ export interface Records {
   settings: Settings;
 }
 
-export interface Running {
-  trip: RunningTrip;
-  tracking: Tracking;
+/** A save that failed after the user had locked the phone. */
+export interface FailedSave {
+  destinationName: string;
+  isEdit: boolean;
+  at: number;
 }
 
 export interface PlannerState extends Omit<Records, 'trip'> {
   running: Running | null;
   isForeground: boolean;
+  /** When the app was last launched or brought to the screen. */
+  openedAt: number;
   /** Null until the phone has said. */
   permissionStatus: PermissionStatus | null;
+  /** Since this launch. */
+  hasSavedTrip: boolean;
+  failedSave: FailedSave | null;
 }
 
 export const EMPTY_RECORDS: Records = {
@@ -34,15 +41,14 @@ export const EMPTY_RECORDS: Records = {
   settings: {
     defaultWarningMin: 15,
     defaultBufferMin: 0,
+    defaultHasAlarm: false,
     preferredMapsApp: null,
     alwaysUsePreferred: false,
+    hasAskedForAlways: false,
   },
 };
 
-export function withRecords(
-  phone: Pick<PlannerState, 'isForeground' | 'permissionStatus'>,
-  { trip, ...records }: Records,
-): PlannerState {
+export function restored({ trip, ...records }: Records) {
   // History is written first, so a trip found in both had already ended.
   const isRunning =
     trip !== null && !records.history.some(({ id }) => id === trip.id);
@@ -55,8 +61,20 @@ export function withRecords(
         },
       }
     : null;
-  return { ...phone, ...records, running };
+  return { ...records, running };
 }
+
+export const launchState = (
+  isForeground: boolean,
+  now: number,
+): PlannerState => ({
+  ...restored(EMPTY_RECORDS),
+  isForeground,
+  openedAt: now,
+  permissionStatus: null,
+  hasSavedTrip: false,
+  failedSave: null,
+});
 
 export const recordsOf = ({
   running,

@@ -1,22 +1,36 @@
-import { metresMoved, tripOrigin } from './geo';
-import type { Fix, GeoPoint, MapsFailure, RunningTrip } from './model';
-import { FRESH_FIX_AGE, OVERDUE_AFTER } from './thresholds';
-import type { Drive } from './traffic';
-
-export type RecalculationFailure = MapsFailure | 'noPosition';
+import { type Origin, originOf } from './drive';
+import { metresMoved } from './fixes';
+import type { Fix, GeoPoint, RunningTrip } from './model';
+import { NO_STAYS, type Stays } from './stays';
+import type { Surprise } from './surprise';
+import type { RecalculationFailure } from './traffic';
 
 /** What is known about a running trip's last minutes. It is never stored. */
 export interface Tracking {
   fix: Fix | null;
-  /** Since when the fixes have been at the destination. */
-  insideSince: number | null;
+  trail: readonly Fix[];
+  stays: Stays;
+  /** When the phone last got nearer, or further along the route. */
+  progressAt: number;
+  /** Where the phone was when the phase began. */
+  phaseOrigin: GeoPoint;
   /** Where the last attempt was made from. Moves are measured from here. */
-  askedFrom: GeoPoint;
+  askedFrom: Origin;
   lastAttemptAt: number | null;
-  isAsking: boolean;
+  isRecalculating: boolean;
   /** Something other than time or distance calls for a recalculation. */
   isTriggered: boolean;
   failure: RecalculationFailure | null;
+  surprise: Surprise | null;
+  /** The last save came from Siri. */
+  isSpoken: boolean;
+  /** The user has just acted on the trip, so a missing Live Activity starts again. */
+  isActivityRequested: boolean;
+}
+
+export interface Running {
+  trip: RunningTrip;
+  tracking: Tracking;
 }
 
 export const trackingFor = (
@@ -24,38 +38,29 @@ export const trackingFor = (
   lastAttemptAt: number | null,
 ): Tracking => ({
   fix: null,
-  insideSince: null,
-  askedFrom: tripOrigin(trip),
+  trail: [],
+  stays: NO_STAYS,
+  progressAt: lastAttemptAt ?? 0,
+  phaseOrigin: originOf(trip),
+  askedFrom: originOf(trip),
   lastAttemptAt,
-  isAsking: false,
+  isRecalculating: false,
   isTriggered: false,
   failure: null,
+  surprise: null,
+  isSpoken: false,
+  isActivityRequested: false,
 });
 
-/** A fix from the future, after the clock was set back, is as doubtful as an old one. */
-export const ageOf = (fix: Fix, now: number) => Math.abs(now - fix.at);
+export const withTracking = (
+  { trip, tracking }: Running,
+  changes: Partial<Tracking>,
+): Running => ({
+  trip,
+  tracking: { ...tracking, ...changes },
+});
 
-export const isFresh = (fix: Fix | null, now: number) =>
-  fix !== null && ageOf(fix, now) <= FRESH_FIX_AGE;
-
-export const bestOrigin = ({ fix, askedFrom }: Tracking): GeoPoint =>
+export const bestOrigin = ({ fix, askedFrom }: Tracking): Origin =>
   fix && metresMoved(askedFrom, fix) > 0
     ? { lat: fix.lat, lng: fix.lng }
     : askedFrom;
-
-/** A drive from a guessed origin is used, but it is not passed off as up to date. */
-export const failureAfter = (
-  drive: Drive | null,
-  mapsFailure: MapsFailure | null,
-  isPlaced: boolean,
-): RecalculationFailure | null =>
-  (drive ? null : mapsFailure) ?? (isPlaced ? null : 'noPosition');
-
-export const isTrafficStale = (
-  { trafficComputedAt }: RunningTrip,
-  failure: RecalculationFailure | null,
-  now: number,
-) =>
-  failure !== null ||
-  trafficComputedAt === null ||
-  now - trafficComputedAt > OVERDUE_AFTER;

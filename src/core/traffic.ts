@@ -1,85 +1,131 @@
+import { driveFrom, originOf, type Origin } from './drive';
+import { metresBetween } from './geo';
 import { type Goal, leaveAtFor, parkBy } from './leaveTime';
-import type { DriveSource, MapsFailure } from './model';
-import { LIVE_TRAFFIC_HORIZON, LONGEST_DRIVE } from './thresholds';
+import type { Drive, GeoPoint, MapsFailure } from './model';
+import {
+  LIVE_TRAFFIC_HORIZON,
+  LONGEST_DRIVE,
+  MOVE_M,
+  OVERDUE_AFTER,
+} from './thresholds';
 import { SECOND } from './time/units';
 
 export type TrafficKind = 'live' | 'expected';
 
-/** Seconds of driving, for each kind of traffic that Maps answered for. */
-export type TrafficAnswers = Partial<Record<TrafficKind, number>>;
+export interface TrafficQuestion extends Goal {
+  origin: Origin;
+  /** The origin is only where the phone last was. */
+  isOriginGuessed: boolean;
+  destination: GeoPoint;
+  isOnTheWay: boolean;
+  /** The drive so far to this destination, if there is one. */
+  known: Drive | null;
+}
 
 export interface TrafficReport {
-  answers: TrafficAnswers;
+  /** Seconds of driving, for each kind of traffic that Maps answered for. */
+  answers: Partial<Record<TrafficKind, number>>;
   /** Why an answer is missing, if one is. */
   failure: MapsFailure | null;
 }
 
-export interface Drive {
-  driveSec: number;
-  driveSource: DriveSource;
-  trafficComputedAt: number | null;
-}
+/** `partial` is one answer out of two. */
+export type RecalculationFailure = MapsFailure | 'partial' | 'noPosition';
 
-export interface TrafficQuestion extends Goal {
-  isOnTheWay: boolean;
-  /** The drive so far to this destination, if there is one. */
-  knownSec: number | null;
+export interface TrafficResult {
+  /** Null when Maps gave nothing that can be used. */
+  drive: Drive | null;
+  failure: RecalculationFailure | null;
 }
 
 export const isPossibleDrive = (driveSec: number) =>
   driveSec >= 0 && driveSec * SECOND <= LONGEST_DRIVE;
 
-export const isLeavingFarOff = (leaveAt: number, now: number) =>
-  leaveAt - now > LIVE_TRAFFIC_HORIZON;
+export const isLeavingFarOff = (goal: Goal, driveSec: number, now: number) =>
+  leaveAtFor(goal, driveSec) - now > LIVE_TRAFFIC_HORIZON;
 
 /** Never depends on the phase, or stepping back a phase would loop. */
-export function trafficThatCounts(
+function trafficThatCounts(
   question: TrafficQuestion,
-  expectedSec: number | null,
+  expectedSec: number | undefined,
   now: number,
 ): TrafficKind[] {
   if (question.isOnTheWay || now >= parkBy(question)) return ['live'];
   const isFarOff =
-    expectedSec !== null &&
-    isLeavingFarOff(leaveAtFor(question, expectedSec), now);
+    expectedSec !== undefined && isLeavingFarOff(question, expectedSec, now);
   return isFarOff ? ['expected'] : ['live', 'expected'];
 }
 
-/** The slowest answer that counts. Null means that the drive stays as it was. */
-export function chooseDrive(
+/** Before leaving, the last known place is a fair guess. On the way it is surely wrong. */
+export const trafficToAsk = (
   question: TrafficQuestion,
-  answers: TrafficAnswers,
   now: number,
-): Drive | null {
-  let slowest: Drive | null = null;
-  let isComplete = true;
-  for (const kind of trafficThatCounts(
-    question,
-    answers.expected ?? null,
-    now,
-  )) {
-    const driveSec = answers[kind];
-    if (driveSec === undefined) {
-      isComplete = false;
-    } else if (!slowest || driveSec > slowest.driveSec) {
-      slowest = { driveSec, driveSource: kind, trafficComputedAt: now };
-    }
-  }
-  // The missing answer may have been the slower one, so half of them never buys time.
-  const isTrusted =
-    isComplete || (slowest?.driveSec ?? 0) >= (question.knownSec ?? 0);
-  return isTrusted ? slowest : null;
+): TrafficKind[] =>
+  question.isOnTheWay && question.isOriginGuessed
+    ? []
+    : trafficThatCounts(question, question.known?.driveSec, now);
+
+/** After asking only about expected traffic: that failed, or showed that leaving is near. */
+export const needsLiveTraffic = (
+  question: TrafficQuestion,
+  { answers, failure }: TrafficReport,
+  now: number,
+) =>
+  failure !== 'offline' &&
+  failure !== 'timeout' &&
+  trafficThatCounts(question, answers.expected, now).includes('live');
+
+/** The missing answer may have been the slower one, so half of them buys time only by a move. */
+function isHalfAnswerTrusted(
+  question: TrafficQuestion,
+  driveSec: number,
+  now: number,
+) {
+  const { known, origin } = question;
+  if (known?.driveSource !== 'live' && known?.driveSource !== 'expected')
+    return true;
+  const hasMoved = metresBetween(originOf(known), origin) >= MOVE_M;
+  return (
+    driveSec >= known.driveSec ||
+    (hasMoved && !isLeavingFarOff(question, known.driveSec, now))
+  );
 }
 
-/** Maps' answer; failing that the user's minutes; failing those, the drive that the trip had. */
-export function driveToSave(
-  { drive, keptDrive }: { drive: Drive | null; keptDrive: Drive | null },
-  manualDriveMin: number | undefined,
-): Drive | null {
-  if (drive || manualDriveMin === undefined) return drive ?? keptDrive;
-  return {
-    driveSec: manualDriveMin * 60,
-    driveSource: 'manual',
-    trafficComputedAt: null,
-  };
+/** The slowest answer that counts. */
+export function trafficResult(
+  question: TrafficQuestion,
+  { answers, failure }: TrafficReport,
+  now: number,
+): TrafficResult {
+  const kinds = trafficThatCounts(question, answers.expected, now);
+  const drives = kinds.flatMap(kind => {
+    const driveSec = answers[kind];
+    return driveSec === undefined
+      ? []
+      : driveFrom(question.origin, driveSec, kind, now);
+  });
+  const [slowest] = drives.sort((a, b) => b.driveSec - a.driveSec);
+  if (slowest && drives.length < kinds.length) {
+    return {
+      drive: isHalfAnswerTrusted(question, slowest.driveSec, now)
+        ? slowest
+        : null,
+      failure: 'partial',
+    };
+  }
+  // A drive from a guessed origin is used, but it is not passed off as up to date.
+  const noPosition = question.isOriginGuessed ? 'noPosition' : null;
+  return slowest
+    ? { drive: slowest, failure: noPosition }
+    : { drive: null, failure: failure ?? noPosition };
 }
+
+export const isTrafficStale = (
+  { trafficComputedAt, driveSource }: Drive,
+  failure: RecalculationFailure | null,
+  now: number,
+) =>
+  failure !== null ||
+  driveSource === 'estimate' ||
+  trafficComputedAt === null ||
+  now - trafficComputedAt > OVERDUE_AFTER;

@@ -1,25 +1,13 @@
-import { alertsAfresh, alertsFollowing, NO_ALERTS } from './alerts';
-import { leaveTimes } from './leaveTime';
+import { metresBetween } from './geo';
 import type {
-  CreatedVia,
   EndedTrip,
   Ending,
   FoundPlace,
   GeoPoint,
   RunningTrip,
 } from './model';
-import { phaseAt } from './phases';
 import { EXPIRY_AFTER_DEADLINE } from './thresholds';
-import { MINUTE, SECOND } from './time/units';
-import type { Drive, TrafficQuestion } from './traffic';
-
-/** What the user chooses. */
-export interface TripPlan {
-  destination: FoundPlace;
-  deadline: number;
-  bufferMin: number;
-  warningMin: number;
-}
+import { MINUTE } from './time/units';
 
 export const destinationOf = (trip: RunningTrip | EndedTrip): FoundPlace => ({
   name: trip.destinationName,
@@ -28,98 +16,22 @@ export const destinationOf = (trip: RunningTrip | EndedTrip): FoundPlace => ({
   lng: trip.destLng,
 });
 
-export const goesTo = (trip: RunningTrip, place: GeoPoint) =>
+export const goesTo = (trip: RunningTrip | EndedTrip, place: GeoPoint) =>
   trip.destLat === place.lat && trip.destLng === place.lng;
+
+/** In a straight line. */
+export const metresToGo = (trip: RunningTrip, from: GeoPoint) =>
+  metresBetween(from, destinationOf(trip));
 
 export const expiryOf = (trip: RunningTrip) =>
   trip.deadline + EXPIRY_AFTER_DEADLINE;
-
-export const trafficQuestionOf = (trip: RunningTrip): TrafficQuestion => ({
-  deadline: trip.deadline,
-  bufferMin: trip.bufferMin,
-  isOnTheWay: trip.state === 'onMyWay',
-  knownSec: trip.driveSec,
-});
-
-export interface SavedPlan {
-  id: string;
-  createdVia: CreatedVia;
-  plan: TripPlan;
-  origin: GeoPoint;
-  drive: Drive;
-}
-
-/** A new trip, or `edited` with its phase and alerts taken afresh. */
-export function plannedTrip(
-  { id, createdVia, plan, origin, drive }: SavedPlan,
-  edited: RunningTrip | null,
-  now: number,
-): RunningTrip {
-  const { destination, deadline, bufferMin, warningMin } = plan;
-  const times = leaveTimes(plan, drive.driveSec);
-  return {
-    id,
-    createdVia,
-    destinationName: destination.name,
-    destinationAddress: destination.address,
-    destLat: destination.lat,
-    destLng: destination.lng,
-    deadline,
-    bufferMin,
-    warningMin,
-    originLat: origin.lat,
-    originLng: origin.lng,
-    driveSec: drive.driveSec,
-    driveSource: drive.driveSource,
-    trafficComputedAt: drive.trafficComputedAt,
-    ...times,
-    ...alertsAfresh(times, now),
-    state: phaseAt(times, now),
-    etaAt: null,
-    departedAt: null,
-    savedAt: now,
-    savedLeaveAt: times.leaveAt,
-    hasBeenAway:
-      edited !== null && goesTo(edited, destination) && edited.hasBeenAway,
-    activityStartedAt: edited?.activityStartedAt ?? null,
-    isActivityDismissed: edited?.isActivityDismissed ?? false,
-  };
-}
-
-export function recalculatedTrip(
-  trip: RunningTrip,
-  drive: Drive,
-  origin: GeoPoint,
-  now: number,
-): RunningTrip {
-  const times = leaveTimes(trip, drive.driveSec);
-  const outlook =
-    trip.state === 'onMyWay'
-      ? { etaAt: now + drive.driveSec * SECOND }
-      : alertsFollowing(trip, times, now);
-  return {
-    ...trip,
-    ...drive,
-    ...times,
-    ...outlook,
-    originLat: origin.lat,
-    originLng: origin.lng,
-  };
-}
-
-export const departedTrip = (trip: RunningTrip, now: number): RunningTrip => ({
-  ...trip,
-  ...NO_ALERTS,
-  state: 'onMyWay',
-  departedAt: now,
-  etaAt: now + trip.driveSec * SECOND,
-});
 
 /** Lists what history keeps, so that the origin is never among it. */
 export const endedTrip = (
   trip: RunningTrip,
   state: Ending,
   endedAt: number,
+  arrivedAt: number | null = null,
 ): EndedTrip => ({
   id: trip.id,
   destinationName: trip.destinationName,
@@ -129,14 +41,17 @@ export const endedTrip = (
   deadline: trip.deadline,
   bufferMin: trip.bufferMin,
   warningMin: trip.warningMin,
+  hasAlarm: trip.hasAlarm,
   driveSec: trip.driveSec,
   trafficComputedAt: trip.trafficComputedAt,
   leaveAt: trip.leaveAt,
   readyAt: trip.readyAt,
-  etaAt: trip.etaAt,
+  etaAt: trip.state === 'onMyWay' ? trip.etaAt : null,
   createdVia: trip.createdVia,
   state,
   endedAt,
   outcomeMinutesEarly:
-    state === 'arrived' ? Math.floor((trip.deadline - endedAt) / MINUTE) : null,
+    arrivedAt === null
+      ? null
+      : Math.floor((trip.deadline - arrivedAt) / MINUTE),
 });

@@ -5,11 +5,12 @@ import type {
   RunningTrip,
   Settings,
 } from '../core/model';
-import type { RecalculationFailure } from '../core/tracking';
+import type { RecalculationFailure } from '../core/traffic';
 import { type Commands, createCommands } from './commands';
 import { type RuntimeStatus, RuntimeStore } from './runtimeStore';
 import { syncPhoneSettings } from './sync/phoneSettings';
 import { launch } from './launch';
+import { createLocator } from './locator';
 import { shallowEqual } from './shallowEqual';
 
 /** What the screens and Siri may know. It leaves out the fixes, which come every second. */
@@ -43,8 +44,17 @@ const snapshotOf = ({ state, status }: RuntimeStore): Snapshot => ({
 export function startRuntime(phone: Phone): Runtime {
   const store = new RuntimeStore(phone);
   const permissionsSync = syncPhoneSettings(store);
+  const locator = createLocator(store);
+  const commands = createCommands(
+    store,
+    locator,
+    launch(store, locator),
+    permissionsSync,
+  );
+  // As a command, so that a launch in the background is not suspended half way.
+  void commands.catchUp();
   return {
-    commands: createCommands(store, launch(store), permissionsSync),
+    commands,
     now: () => store.now(),
     snapshot: () => snapshotOf(store),
     subscribe(listener) {

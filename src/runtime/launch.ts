@@ -1,23 +1,24 @@
+import type { Locator } from './locator';
+import { createReconciler } from './reconciler';
 import type { RuntimeStore } from './runtimeStore';
+import { type Loaded, loadRecords } from './storage/load';
 import { syncAlerts } from './sync/alerts';
 import { syncLiveActivity } from './sync/liveActivity';
-import { syncRelaunchOnMove, syncWatch } from './sync/position';
 import { syncRecalculation } from './sync/recalculation';
 import { syncRecords } from './sync/records';
+import { syncRelaunchOnMove } from './sync/relaunchOnMove';
 import { syncWakeUp } from './sync/wakeUp';
-import { createReconciler } from './reconciler';
-import { type Loaded, loadRecords } from './storage/load';
 
-function startSyncs(store: RuntimeStore, loaded: Loaded) {
+function startSyncs(store: RuntimeStore, locator: Locator, loaded: Loaded) {
   store.dispatch({ type: 'restored', records: loaded.records });
   const records = syncRecords(store, loaded);
-  const alerts = syncAlerts(store, records.run);
+  const alerts = syncAlerts(store, 'timeSensitive', records.afterTripIsStored);
+  const alarms = syncAlerts(store, 'alarm', records.afterTripIsStored);
   const liveActivity = syncLiveActivity(store);
-  syncWatch(store);
   syncRelaunchOnMove(store);
-  syncRecalculation(store);
+  syncRecalculation(store, locator);
   syncWakeUp(store);
-  return { records, alerts, liveActivity };
+  return { records, alerts, alarms, liveActivity };
 }
 
 export type Syncs = ReturnType<typeof startSyncs>;
@@ -27,24 +28,27 @@ export type Syncs = ReturnType<typeof startSyncs>;
  * what is scheduled there may belong to a trip that has not been read yet.
  * Returns a function that gives the syncs, or null if loading still fails.
  */
-export function launch(store: RuntimeStore): () => Promise<Syncs | null> {
-  const { clock, storage, lifecycle } = store.phone;
+export function launch(
+  store: RuntimeStore,
+  locator: Locator,
+): () => Promise<Syncs | null> {
+  const { storage, lifecycle } = store.phone;
   let syncs: Syncs | null = null;
 
-  const reconciler = createReconciler(clock, {
+  const reconciler = createReconciler(store, {
     async reconcile(guard) {
       if (syncs) return;
       const loaded = await guard(loadRecords(storage)).catch(
         (error: unknown) => {
-          store.report('storageStatus', 'unreadable');
+          store.setStatus('storageStatus', 'unreadable');
           throw error;
         },
       );
       if (loaded.isFromNewerVersion)
-        return store.report('storageStatus', 'fromNewerVersion');
-      store.report('hasDamagedRecords', loaded.damaged.size > 0);
-      syncs = startSyncs(store, loaded);
-      store.report('storageStatus', 'ready');
+        return store.setStatus('storageStatus', 'fromNewerVersion');
+      store.setStatus('hasDamagedRecords', loaded.damaged.size > 0);
+      syncs = startSyncs(store, locator, loaded);
+      store.setStatus('storageStatus', 'ready');
     },
   });
 

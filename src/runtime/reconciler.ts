@@ -1,5 +1,6 @@
-import type { Clock, Unsubscribe } from '../api/ports';
+import type { Unsubscribe } from '../api/ports';
 import { SECOND } from '../core/time/units';
+import type { RuntimeStore } from './runtimeStore';
 import { withTimeout } from './timeout';
 
 /** Local calls answer in milliseconds; one that takes this long has hung. */
@@ -11,9 +12,9 @@ const SLOWEST_RETRY = 30 * SECOND;
 export type Guard = <T>(call: Promise<T>) => Promise<T>;
 
 export interface Reconciler {
-  /** Serves now, or once more after the run in progress. Resolves when idle, even if it failed. */
+  /** Runs now, or once more after the run in progress. Resolves when idle, even if it failed. */
   run(): Promise<void>;
-  /** Serves without trusting what was last told to the port. */
+  /** Runs without trusting what was last told to the port. */
   recheck(): void;
 }
 
@@ -24,25 +25,33 @@ interface ReconcilerOptions {
   forget?(): void;
 }
 
-/** Each port has a reconciler of its own, so a slow or failing one holds up no other. */
+/** Each port has its own, so a slow or failing one holds up no other. */
 export function createReconciler(
-  clock: Clock,
+  { phone: { clock }, pendingSyncs }: RuntimeStore,
   { reconcile, forget }: ReconcilerOptions,
 ): Reconciler {
   let idle = Promise.resolve();
   let isRunning = false;
-  let isWanted = false;
+  let isQueued = false;
   let isDoubted = false;
   let failures = 0;
-  let stopRetry: Unsubscribe | undefined;
+  let cancelRetry: Unsubscribe | undefined;
+  let markSynced: (() => void) | undefined;
 
   const guard: Guard = call => withTimeout(clock, CALL_LIMIT, call, recheck);
 
+  function markPending() {
+    const sync = new Promise<void>(resolve => (markSynced = resolve));
+    pendingSyncs.add(sync);
+    void sync.then(() => pendingSyncs.delete(sync));
+  }
+
   async function drain() {
     isRunning = true;
-    stopRetry?.();
-    while (isWanted) {
-      isWanted = false;
+    cancelRetry?.();
+    if (failures === 0) markPending();
+    while (isQueued) {
+      isQueued = false;
       if (isDoubted) forget?.();
       isDoubted = false;
       try {
@@ -54,14 +63,13 @@ export function createReconciler(
       }
     }
     isRunning = false;
-    if (failures > 0) {
-      const delay = Math.min(FIRST_RETRY * 2 ** (failures - 1), SLOWEST_RETRY);
-      stopRetry = clock.after(delay, run);
-    }
+    if (failures === 0) return markSynced?.();
+    const delay = Math.min(FIRST_RETRY * 2 ** (failures - 1), SLOWEST_RETRY);
+    cancelRetry = clock.after(delay, run);
   }
 
   function run() {
-    isWanted = true;
+    isQueued = true;
     if (!isRunning) idle = drain();
     return idle;
   }

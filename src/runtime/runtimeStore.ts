@@ -2,7 +2,7 @@ import type { Phone, Unsubscribe } from '../api/ports';
 import type { PlannerEvent } from '../core/events';
 import type { Regional } from '../core/model';
 import { advance } from '../core/planner';
-import { EMPTY_RECORDS, type PlannerState, withRecords } from '../core/state';
+import { launchState, type PlannerState } from '../core/state';
 
 export type StorageStatus =
   'loading' | 'ready' | 'unreadable' | 'fromNewerVersion';
@@ -14,30 +14,30 @@ export interface RuntimeStatus {
   isWriteFailing: boolean;
   hasDamagedRecords: boolean;
   isAlertRefused: boolean;
+  isAlarmRefused: boolean;
 }
 
-/** Holds the one state, applies events to it in order, and tells its listeners. */
+/** Holds the one state, applies events to it in order, and notifies its listeners. */
 export class RuntimeStore {
   state: PlannerState;
   status: RuntimeStatus;
   /** The instant that the state has caught up to. */
   caughtUpAt = 0;
+  /** One for each port that is behind the state. It resolves when that port has caught up. */
+  readonly pendingSyncs = new Set<Promise<void>>();
   private readonly listeners = new Set<() => void>();
-  private isTelling = false;
-  private hasNews = false;
+  private isNotifying = false;
+  private hasChanged = false;
 
   constructor(readonly phone: Phone) {
-    const isForeground = phone.lifecycle.isForeground();
-    this.state = withRecords(
-      { isForeground, permissionStatus: null },
-      EMPTY_RECORDS,
-    );
+    this.state = launchState(phone.lifecycle.isForeground(), this.now());
     this.status = {
       regional: phone.regional.read(),
       storageStatus: 'loading',
       isWriteFailing: false,
       hasDamagedRecords: false,
       isAlertRefused: false,
+      isAlarmRefused: false,
     };
   }
 
@@ -52,13 +52,16 @@ export class RuntimeStore {
   dispatch(event: PlannerEvent) {
     this.caughtUpAt = this.now();
     this.state = advance(this.state, event, this.caughtUpAt);
-    this.tell();
+    this.notify();
   }
 
-  report<Key extends keyof RuntimeStatus>(key: Key, value: RuntimeStatus[Key]) {
+  setStatus<Key extends keyof RuntimeStatus>(
+    key: Key,
+    value: RuntimeStatus[Key],
+  ) {
     if (this.status[key] === value) return;
     this.status = { ...this.status, [key]: value };
-    this.tell();
+    this.notify();
   }
 
   subscribe(listener: () => void): Unsubscribe {
@@ -66,29 +69,29 @@ export class RuntimeStore {
     return () => this.listeners.delete(listener);
   }
 
-  /** Calls `react` whenever `select` gives another value. */
-  follow(select: () => unknown, react: () => unknown) {
+  /** Calls the listener whenever `select` gives another value. */
+  watch(select: () => unknown, listener: () => unknown): Unsubscribe {
     let seen = select();
-    this.subscribe(() => {
+    return this.subscribe(() => {
       const value = select();
       if (value === seen) return;
       seen = value;
-      react();
+      listener();
     });
   }
 
   // A listener may dispatch; the next round covers that, so no listener re-enters itself.
-  private tell() {
-    this.hasNews = true;
-    if (this.isTelling) return;
-    this.isTelling = true;
+  private notify() {
+    this.hasChanged = true;
+    if (this.isNotifying) return;
+    this.isNotifying = true;
     try {
-      while (this.hasNews) {
-        this.hasNews = false;
+      while (this.hasChanged) {
+        this.hasChanged = false;
         for (const listener of this.listeners) listener();
       }
     } finally {
-      this.isTelling = false;
+      this.isNotifying = false;
     }
   }
 }

@@ -29,13 +29,9 @@ export function withTimeout<T>(
   });
 }
 
-/** Waits for the work, but no longer than this, and whatever its outcome. */
-export const waitAtMost = (
+/** Null if the work fails or takes longer. */
+export const waitAtMost = <T>(
   clock: Clock,
   limitMs: number,
-  work: Promise<unknown>,
-) =>
-  withTimeout(clock, limitMs, work).then(
-    () => {},
-    () => {},
-  );
+  work: Promise<T>,
+) => withTimeout(clock, limitMs, work).catch(() => null);

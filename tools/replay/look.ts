@@ -1,5 +1,5 @@
-import { minutesLate } from '../../src/core/leaveTime';
-import { isTrafficStale } from '../../src/core/tracking';
+import { currentEta, minutesLate } from '../../src/core/eta';
+import { isTrafficStale } from '../../src/core/traffic';
 import type { Harness } from '../harness';
 
 export function lookAt(harness: Harness) {
@@ -11,13 +11,18 @@ export function lookAt(harness: Harness) {
     state: trip?.state ?? null,
     readyAt: minuteOf(trip?.readyAt),
     leaveAt: minuteOf(trip?.leaveAt),
-    etaAt: minuteOf(trip?.etaAt),
+    etaAt:
+      trip?.state === 'onMyWay'
+        ? minuteOf(currentEta(trip, clock.now()))
+        : null,
     lateMin: trip && minutesLate(trip, clock.now()),
     stale: trip !== null && isTrafficStale(trip, trafficFailure, clock.now()),
     history: history.map(ended => ended.state),
-    tracking: positioning.watcher !== null,
+    minutesEarly: history[0]?.outcomeMinutesEarly ?? null,
+    tracking: positioning.accuracy !== null,
     readyAlertAt: minuteOf(alerts.pendingAt('ready')),
     leaveAlertAt: minuteOf(alerts.pendingAt('leave')),
     activity: liveActivity.running?.state.phase ?? null,
+    lockScreen: liveActivity.drawn?.phase ?? null,
   };
 }

@@ -2,6 +2,8 @@ import type { MapsMode } from '../../src/api/standin/maps';
 import { AIRPORT } from '../../src/api/standin/places';
 import { SECOND } from '../../src/core/time/units';
 import { destinationOf } from '../../src/core/trip';
+import { TIME_TO_SAVE } from '../../src/features/voice/answerVoice';
+import type { SaveRequest } from '../../src/runtime/commands/save';
 import { Harness } from '../harness';
 import { lookAt } from './look';
 
@@ -10,7 +12,10 @@ interface TripFields {
   buffer: number;
   warning: number;
   manualDrive?: number;
+  alarm?: boolean;
 }
+
+type Terms = Pick<SaveRequest, 'spokenUntil'>;
 
 /** Times are minutes from the start. The keys apply in this order. */
 export interface ReplayStep {
@@ -21,13 +26,14 @@ export interface ReplayStep {
   maps?: MapsMode;
   delaySec?: number;
   location?: 'always' | 'whileInUse' | 'denied';
-  /** Metres due north of the destination. */
+  /** Metres north and east of the destination. */
   away?: number;
+  east?: number;
   accuracy?: number;
   app?: keyof typeof APP_MODES;
   save?: TripFields;
   edit?: Partial<TripFields>;
-  do?: 'onMyWay' | 'cancel';
+  do?: keyof typeof ACTIONS;
   look?: boolean;
 }
 
@@ -39,6 +45,12 @@ const APP_MODES = {
   background: 'background',
   suspend: 'suspended',
   kill: 'killed',
+} as const;
+
+const ACTIONS = {
+  onMyWay: 'markOnMyWay',
+  notLeft: 'markNotLeft',
+  cancel: 'cancelTrip',
 } as const;
 
 /** Acts out steps as the user and the world would. It holds no trip rule. */
@@ -64,15 +76,17 @@ export class Player extends Harness {
   }
 
   get alerts() {
-    return this.phone.alerts.delivered.map(({ at, kind }) => ({
-      at: this.minuteAt(at),
-      kind,
-    }));
+    return this.phone.alerts.delivered
+      .filter(({ kind }) => kind !== 'notSaved')
+      .map(({ at, kind }) => ({
+        at: this.minuteAt(at),
+        kind,
+      }));
   }
 
   async play(step: ReplayStep) {
     const { phone } = this;
-    const { save, edit } = step;
+    const { away, app, save, edit, do: action } = step;
     await this.advanceTo(step.at);
     this.drive = step.drive ?? this.drive;
     this.expected = step.expected ?? this.expected;
@@ -81,16 +95,13 @@ export class Player extends Harness {
       phone.maps.delayMs = step.delaySec * SECOND;
     if (step.location)
       await this.act(() => phone.permissions.set({ location: step.location }));
-    if (step.away !== undefined)
-      await this.act(() => this.moveAway(step.away ?? 0, step.accuracy));
-    if (step.app)
-      await this.act(() => this.switchApp(APP_MODES[step.app ?? 'open']));
-    if (save) await this.command(() => this.save(save));
-    if (edit) await this.command(() => this.edit(edit));
-    if (step.do === 'onMyWay')
-      await this.command(() => this.runtime.commands.markOnMyWay());
-    if (step.do === 'cancel')
-      await this.command(() => this.runtime.commands.cancelTrip());
+    if (away !== undefined)
+      await this.act(() => this.moveAway(away, step.east, step.accuracy));
+    if (app) await this.act(() => this.switchApp(APP_MODES[app]));
+    if (save) await this.command(terms => this.save(save, terms));
+    if (edit) await this.command(terms => this.edit(edit, terms));
+    if (action)
+      await this.command(() => this.runtime.commands[ACTIONS[action]]());
     if (step.look) this.looks.push(lookAt(this));
   }
 
@@ -99,10 +110,17 @@ export class Player extends Harness {
     return this.settle();
   }
 
-  /** Not awaited, since the command may be waiting for a later minute. */
-  private command(run: () => Promise<unknown>) {
+  /** On screen if the app is open, and otherwise by voice. Not awaited, since it may wait for a later minute. */
+  private command(run: (terms: Terms) => Promise<unknown>) {
+    const { phone } = this;
+    const start = (terms: Terms) =>
+      this.runtime.commands.catchUp().then(() => run(terms));
     return this.act(() =>
-      this.phone.duringIntent(() => this.runtime.commands.catchUp().then(run)),
+      phone.mode === 'open'
+        ? start({})
+        : phone.duringIntent(() =>
+            start({ spokenUntil: phone.clock.now() + TIME_TO_SAVE }),
+          ),
     );
   }
 
@@ -111,27 +129,29 @@ export class Player extends Harness {
       this.phone.setMode(mode);
   }
 
-  private save({ deadline, buffer, warning, manualDrive }: TripFields) {
-    const isDenied =
-      this.phone.permissions.permissionStatus.location === 'denied';
+  private save(
+    { deadline, buffer, warning, manualDrive, alarm }: TripFields,
+    terms: Terms,
+  ) {
+    const isDenied = this.phone.permissions.status.location === 'denied';
     return this.runtime.commands.saveTrip({
       destination: AIRPORT,
       deadline: this.instantAt(deadline),
       bufferMin: buffer,
       warningMin: warning,
+      hasAlarm: alarm ?? false,
       manualDriveMin: manualDrive,
       createdVia: 'form',
       pickedOrigin: isDenied ? this.phone.positioning.place : undefined,
       replacesTripId: this.runtime.snapshot().trip?.id,
+      ...terms,
     });
   }
 
-  private async edit({
-    deadline,
-    buffer,
-    warning,
-    manualDrive,
-  }: Partial<TripFields>) {
+  private async edit(
+    { deadline, buffer, warning, manualDrive, alarm }: Partial<TripFields>,
+    terms: Terms,
+  ) {
     const { trip } = this.runtime.snapshot();
     if (!trip) return;
     await this.runtime.commands.saveTrip({
@@ -140,9 +160,11 @@ export class Player extends Harness {
         deadline === undefined ? trip.deadline : this.instantAt(deadline),
       bufferMin: buffer ?? trip.bufferMin,
       warningMin: warning ?? trip.warningMin,
+      hasAlarm: alarm ?? trip.hasAlarm,
       manualDriveMin: manualDrive,
       createdVia: trip.createdVia,
       editsTripId: trip.id,
+      ...terms,
     });
   }
 }

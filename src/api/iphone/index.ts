@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Phone } from '../ports';
+import { alarms } from './alarms';
 import { alerts } from './alerts';
 import { readClipboard } from './clipboard';
 import { clock } from './clock';
@@ -18,6 +19,7 @@ export function createIphone(): Phone {
     clock,
     maps,
     alerts,
+    alarms,
     liveActivity,
     positioning: createPositioning(),
     permissions,

@@ -1,5 +1,8 @@
 import { AppState } from 'react-native';
 import type { Lifecycle } from '../ports';
+import NativePhone from './specs/NativePhone';
+
+let backgroundTasks = 0;
 
 export const lifecycle: Lifecycle = {
   // Inactive is on screen, under a prompt or Siri. A launch by Siri or by a
@@ -18,5 +21,11 @@ export const lifecycle: Lifecycle = {
       }
     });
     return () => subscription.remove();
+  },
+
+  beginBackgroundTask() {
+    const name = `task ${++backgroundTasks}`;
+    NativePhone.beginBackgroundTask(name);
+    return () => NativePhone.endBackgroundTask(name);
   },
 };

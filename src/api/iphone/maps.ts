@@ -25,13 +25,13 @@ export const maps: MapsProvider = {
     NativePhone.describePoint(lat, lng).catch(throwAsMapsError),
 
   async getDriveTime(origin, dest, arriveBy) {
-    const seconds = await NativePhone.fetchDriveSeconds(
+    const driveSec = await NativePhone.fetchDriveSeconds(
       origin.lat,
       origin.lng,
       dest.lat,
       dest.lng,
       arriveBy ?? null,
     ).catch(throwAsMapsError);
-    return { driveSec: Math.ceil(seconds), computedAt: Date.now() };
+    return { driveSec, computedAt: Date.now() };
   },
 };

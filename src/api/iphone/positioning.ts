@@ -14,6 +14,7 @@ const IOS_ACCURACY: Record<FixAccuracy, AccuracyIOS> = {
   exact: 'nearestTenMeters',
 };
 const NO_DISTANCE_FILTER = -1;
+const ONE_OFF_TIMEOUT_MS = 15_000;
 
 // A filter, a hidden indicator or a pause each let iOS suspend a still phone.
 const watchOptions = (accuracy: FixAccuracy) => ({
@@ -32,85 +33,60 @@ function retuneRunningWatch(accuracy: FixAccuracy) {
   NativeModules.RNFusedLocation.startObserving(watchOptions(accuracy));
 }
 
-/** Core Location marks an invalid position with a negative accuracy. */
-const toFix = ({ coords, timestamp }: GeoPosition): Fix | null =>
-  coords.accuracy < 0
-    ? null
-    : {
-        lat: coords.latitude,
-        lng: coords.longitude,
-        accuracyM: coords.accuracy,
-        at: Math.floor(timestamp),
-      };
-
-/** Uses a location manager of its own, so it leaves the watch alone. */
-const currentFix: Positioning['currentFix'] = wanted =>
-  new Promise((resolve, reject) => {
-    const oldestAllowed = Date.now() - wanted.maxAgeMs;
-    Geolocation.getCurrentPosition(
-      position => {
-        const fix = toFix(position);
-        if (fix && fix.at >= oldestAllowed) {
-          resolve(fix);
-        } else {
-          reject(new Error('The position is invalid or too old'));
-        }
-      },
-      error => reject(new Error(error.message)),
-      {
-        accuracy: { ios: IOS_ACCURACY[wanted.accuracy] },
-        maximumAge: wanted.maxAgeMs,
-        timeout: wanted.timeoutMs,
-      },
-    );
-  });
+const toFix = ({ coords, timestamp }: GeoPosition): Fix => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracyM: coords.accuracy,
+  at: Math.floor(timestamp),
+});
 
 export function createPositioning(): Positioning {
-  let watchId: number | null = null;
-  let watcher: { accuracy: FixAccuracy; onFix: (fix: Fix) => void } | null =
-    null;
+  const listeners = new Set<(fix: Fix) => void>();
+  let watch: { id: number; accuracy: FixAccuracy } | null = null;
 
   // A watch that Siri began in the background may not have been allowed to start.
   lifecycle.onChange(isForeground => {
-    if (isForeground && watcher) {
-      retuneRunningWatch(watcher.accuracy);
-    }
+    if (isForeground && watch) retuneRunningWatch(watch.accuracy);
   });
 
   function deliver(position: GeoPosition) {
     const fix = toFix(position);
-    if (fix) {
-      watcher?.onFix(fix);
-    }
+    listeners.forEach(listener => listener(fix));
   }
 
-  function clearIfUnwanted() {
-    if (watcher === null && watchId !== null) {
-      Geolocation.clearWatch(watchId);
-      watchId = null;
-    }
-  }
-
+  // No error handlers: iOS keeps trying, and lost access shows in the permissions.
   return {
-    watch(accuracy, onFix) {
-      const thisWatcher = { accuracy, onFix };
-      watcher = thisWatcher;
-      if (watchId === null) {
-        // No error handler: iOS keeps trying, and lost access shows in the grants.
-        const options = watchOptions(accuracy);
-        watchId = Geolocation.watchPosition(deliver, undefined, options);
-      } else {
+    setAccuracy(accuracy) {
+      if (accuracy === null) {
+        if (watch) Geolocation.clearWatch(watch.id);
+        watch = null;
+      } else if (watch) {
         retuneRunningWatch(accuracy);
+        watch.accuracy = accuracy;
+      } else {
+        watch = {
+          id: Geolocation.watchPosition(
+            deliver,
+            undefined,
+            watchOptions(accuracy),
+          ),
+          accuracy,
+        };
       }
-      return () => {
-        if (watcher === thisWatcher) {
-          watcher = null;
-          // Deferred, so that a stop followed at once by a watch is a retune.
-          void Promise.resolve().then(clearIfUnwanted);
-        }
-      };
     },
-    currentFix,
+    // It uses a location manager of its own, so it leaves the watch alone.
+    requestFix() {
+      if (!watch) return;
+      Geolocation.getCurrentPosition(deliver, () => {}, {
+        accuracy: { ios: IOS_ACCURACY[watch.accuracy] },
+        maximumAge: 0,
+        timeout: ONE_OFF_TIMEOUT_MS,
+      });
+    },
+    onFix(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     setRelaunchOnMove: isOn => NativePhone.setRelaunchOnMove(isOn),
   };
 }

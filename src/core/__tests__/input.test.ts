@@ -59,9 +59,9 @@ test.each(['', '1.5', '1,000', '-1', '1e1', '0x10', '1 h'])(
 );
 
 test.each([
-  [0, 0, null],
-  [1800, 3, null],
-  [1801, 3, 4],
+  [0, 0, 5],
+  [3000, 5, null],
+  [3001, 5, 6],
   [100000, 0, 120],
 ])(
   'a drive of %d s with a buffer of %d suggests %s',

@@ -60,8 +60,20 @@ function offsetAtStartOf(memo: ZoneMemo, utcDay: number): number {
   return offset;
 }
 
+/** iOS names a zone that is only an offset like GMT+0530, and Intl refuses that. */
+function fixedOffsetOf(timeZone: string): number | null {
+  const [, sign, hours, minutes] =
+    /^GMT([+-])(\d\d)(\d\d)$/.exec(timeZone) ?? [];
+  if (!sign) return null;
+  return (
+    (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE
+  );
+}
+
 /** Date's own getters are no use: Hermes keeps the zone that it started in. */
 export function offsetAt(instant: number, timeZone: string): number {
+  const fixedOffset = fixedOffsetOf(timeZone);
+  if (fixedOffset !== null) return fixedOffset;
   const memo = memoFor(timeZone);
   const utcDay = Math.floor(instant / DAY);
   const offset = offsetAtStartOf(memo, utcDay);

@@ -1,4 +1,4 @@
-import { isLocationAllowed } from '../../core/schedule';
+import { isLocationAllowed } from '../../core/permissions';
 import type { Snapshot } from '../../runtime';
 import type { IconName, StatusVariant } from '../../theme';
 

@@ -1,5 +1,5 @@
-import type { RecalculationFailure } from '../../core/tracking';
-import type { Drive } from '../../core/traffic';
+import type { RecalculationFailure } from '../../core/traffic';
+import type { Drive } from '../../core/model';
 
 /** What the form can say about the trip before it is saved. */
 export type TripPreview =

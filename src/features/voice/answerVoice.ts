@@ -1,22 +1,14 @@
 import type { VoiceReply, VoiceRequest } from '../../api/ports';
+import type { FoundPlace } from '../../core/model';
 import { SECOND } from '../../core/time/units';
 import { validateDeadline } from '../../core/validation';
-import { isLocationAllowed } from '../../core/schedule';
 import type { Runtime } from '../../runtime';
 import type { Unavailable } from '../../runtime/commands';
 import type { SaveResult } from '../../runtime/commands/save';
 import * as speech from './speech';
 
 /** The phone gives up on a voice request after 20 seconds, launch and storing included. */
-const TIME_TO_SAVE = 15 * SECOND;
-
-const saveOptionsFor = (
-  runtime: Runtime,
-  replacesTripId: string | undefined,
-) => ({
-  replacesTripId,
-  giveUpAt: runtime.now() + TIME_TO_SAVE,
-});
+export const TIME_TO_SAVE = 15 * SECOND;
 
 function replyToSave(
   runtime: Runtime,
@@ -46,38 +38,52 @@ function replyToSave(
   }
 }
 
-async function startTrip(
-  runtime: Runtime,
-  { place, deadline, replaceTripId }: Extract<VoiceRequest, { kind: 'start' }>,
-): Promise<VoiceReply> {
-  const { commands } = runtime;
-  const options = saveOptionsFor(runtime, replaceTripId);
-  const error = validateDeadline(deadline, runtime.now());
-  if (error) return speech.askDeadlineAgain(error);
-  await commands.catchUp();
-  // No use searching, or asking to replace a trip, when no trip can follow.
-  const snapshot = runtime.snapshot();
-  if (snapshot.storageStatus !== 'ready') return speech.NO_STORAGE;
-  if (!isLocationAllowed(snapshot.permissionStatus))
-    return speech.sayNoPosition(snapshot);
+type StartRequest = Extract<VoiceRequest, { deadline: number }>;
 
-  const search = await commands.searchPlaces(place);
+async function findDestination(
+  { commands, snapshot }: Runtime,
+  request: StartRequest,
+): Promise<FoundPlace | VoiceReply> {
+  if (request.kind === 'returnHere')
+    return (await commands.findSpot()) ?? speech.sayNoPosition(snapshot());
+  // The best match is taken unseen, so the search must know what is near.
+  if (!(await commands.locate())) return speech.sayNoPosition(snapshot());
+
+  const search = await commands.searchPlaces(request.place);
   if (search.kind === 'failed') return speech.sayMapsFailed(search.failure);
   if (search.kind === 'tooLong')
     return speech.askPlaceAgain('That is too long for a place name.');
-  const [destination] = search.places;
-  if (!destination)
-    return speech.askPlaceAgain(
-      `I couldn't find ${place.trim() || 'that place'}.`,
-    );
+  return (
+    search.places[0] ??
+    speech.askPlaceAgain(
+      `I couldn't find ${request.place.trim() || 'that place'}.`,
+    )
+  );
+}
 
+async function startTrip(
+  runtime: Runtime,
+  request: StartRequest,
+): Promise<VoiceReply> {
+  const { commands } = runtime;
+  const spokenUntil = runtime.now() + TIME_TO_SAVE;
+  const error = validateDeadline(request.deadline, runtime.now());
+  if (error) return speech.askDeadlineAgain(error);
+  await commands.catchUp();
+  const { storageStatus, settings } = runtime.snapshot();
+  if (storageStatus !== 'ready') return speech.NO_STORAGE;
+
+  const destination = await findDestination(runtime, request);
+  if ('speech' in destination) return destination;
   const result = await commands.saveTrip({
     destination,
-    deadline,
-    bufferMin: snapshot.settings.defaultBufferMin,
-    warningMin: snapshot.settings.defaultWarningMin,
-    createdVia: 'voice',
-    ...options,
+    deadline: request.deadline,
+    bufferMin: settings.defaultBufferMin,
+    warningMin: settings.defaultWarningMin,
+    hasAlarm: settings.defaultHasAlarm,
+    createdVia: request.kind === 'start' ? 'voice' : 'returnHere',
+    replacesTripId: request.replaceTripId,
+    spokenUntil,
   });
   return replyToSave(runtime, result);
 }
@@ -87,20 +93,12 @@ export async function answerVoice(
   request: VoiceRequest,
 ): Promise<VoiceReply> {
   const { commands } = runtime;
-  if (request.kind === 'start') return startTrip(runtime, request);
-  if (request.kind === 'returnHere') {
-    return replyToSave(
-      runtime,
-      await commands.returnHere(
-        request.deadline,
-        saveOptionsFor(runtime, request.replaceTripId),
-      ),
-    );
-  }
+  if ('deadline' in request)
+    return commands.whileLocating(() => startTrip(runtime, request));
 
   const result = await (request.kind === 'cancel'
     ? commands.cancelTrip()
-    : commands.markOnMyWay());
+    : commands.markOnMyWay(request.tripId));
   if (result.kind !== 'done') return replyToSave(runtime, result);
   return request.kind === 'cancel'
     ? speech.say(`I've cancelled your trip to ${result.trip.destinationName}.`)

@@ -1,12 +1,12 @@
 import type { VoiceReply } from '../../api/ports';
-import { minutesLate, shownEta } from '../../core/leaveTime';
+import { minutesLate, shownEta } from '../../core/eta';
 import type { RunningTrip } from '../../core/model';
 import { FURTHEST_DEADLINE } from '../../core/thresholds';
 import { DAY } from '../../core/time/units';
 import { momentText, spokenMinutes } from '../../core/time/wording';
-import type { RecalculationFailure } from '../../core/tracking';
+import type { RecalculationFailure } from '../../core/traffic';
 import type { DeadlineError } from '../../core/validation';
-import { isLocationAllowed } from '../../core/schedule';
+import { isLocationAllowed } from '../../core/permissions';
 import type { Snapshot } from '../../runtime';
 
 export const say = (speech: string): VoiceReply => ({ kind: 'done', speech });
@@ -105,7 +105,7 @@ export function sayOnTheWay(
   { regional }: Snapshot,
   now: number,
 ) {
-  if (trip.etaAt === null)
+  if (trip.state !== 'onMyWay')
     return say(`You are already at ${trip.destinationName}.`);
   const lateMin = minutesLate(trip, now);
   const verdict = lateMin ? `${spokenMinutes(lateMin)} late` : 'on time';

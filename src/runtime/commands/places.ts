@@ -1,28 +1,32 @@
 import { isOnEarth } from '../../core/geo';
-import { directionsUrl } from '../../core/mapsApps';
-import {
-  type FoundPlace,
-  type GeoPoint,
-  MAPS_APPS,
-  type MapsApp,
-  type MapsFailure,
-} from '../../core/model';
+import type { FoundPlace, GeoPoint, MapsFailure } from '../../core/model';
+import { mayFindSpot, servesAsSpot, spotAt } from '../../core/returnTrip';
 import { LONGEST_SEARCH, MAPS_TIMEOUT } from '../../core/thresholds';
-import { isLocationAllowed } from '../../core/schedule';
-import { askPosition, mapsFailureOf } from '../requests';
+import { SECOND } from '../../core/time/units';
+import type { Locator } from '../locator';
 import type { RuntimeStore } from '../runtimeStore';
-import { withTimeout } from '../timeout';
+import { waitAtMost, withTimeout } from '../timeout';
+import { mapsFailureOf } from '../traffic';
 
-const ANY_PLACE = { name: '', address: '', lat: 0, lng: 0 };
+/** The name is a nicety, and someone is waiting. */
+const DESCRIBE_LIMIT = 3 * SECOND;
 
 export type SearchResult =
   | { kind: 'found'; places: FoundPlace[] }
   | { kind: 'tooLong' }
   | { kind: 'failed'; failure: MapsFailure };
 
-export function placeCommands(store: RuntimeStore) {
-  const { maps, links, clock } = store.phone;
+export function placeCommands(store: RuntimeStore, locator: Locator) {
+  const { maps, clock } = store.phone;
 
+  /** Keeps one watch running across several steps that need the position. */
+  const whileLocating = <T>(work: () => Promise<T>) =>
+    locator.whileWatching('near', work);
+
+  /** Whether the phone can say where it is. Later searches look around there. */
+  const locate = async () => (await whileLocating(locator.anyFix)) !== null;
+
+  /** Never waits for a position. */
   async function searchPlaces(
     typed: string,
     pickedOrigin?: GeoPoint,
@@ -30,14 +34,11 @@ export function placeCommands(store: RuntimeStore) {
     const text = typed.replace(/\s+/g, ' ').trim();
     if (text.length > LONGEST_SEARCH) return { kind: 'tooLong' };
     if (!text) return { kind: 'found', places: [] };
-    const fix = isLocationAllowed(store.state.permissionStatus)
-      ? await askPosition(store.phone, 'coarse')
-      : null;
     try {
       const places = await withTimeout(
         clock,
         MAPS_TIMEOUT,
-        maps.search(text, fix ?? pickedOrigin ?? null),
+        maps.search(text, pickedOrigin ?? locator.lastKnown()),
       );
       return { kind: 'found', places: places.filter(isOnEarth) };
     } catch (error) {
@@ -45,24 +46,19 @@ export function placeCommands(store: RuntimeStore) {
     }
   }
 
-  /** Apple Maps is always among them. */
-  async function installedMapsApps(): Promise<MapsApp[]> {
-    const isInstalled = await Promise.all(
-      MAPS_APPS.map(
-        app =>
-          app === 'apple' ||
-          links.canOpen(directionsUrl(app, ANY_PLACE)).catch(() => false),
-      ),
+  /** Where the phone is, as a return trip's destination. Null if it cannot say well enough. */
+  async function findSpot(): Promise<FoundPlace | null> {
+    if (!mayFindSpot(store.state.permissionStatus)) return null;
+    const askedAt = store.now();
+    const spot = await locator.whileWatching('exact', () =>
+      locator.bestFix(fix => servesAsSpot(fix, askedAt)),
     );
-    return MAPS_APPS.filter((_, index) => isInstalled[index]);
+    if (!spot) return null;
+    return spotAt(
+      spot,
+      await waitAtMost(clock, DESCRIBE_LIMIT, maps.describe(spot)),
+    );
   }
 
-  /** False if the link failed. */
-  const openDirections = (app: MapsApp, place: FoundPlace) =>
-    links.open(directionsUrl(app, place)).then(
-      () => true,
-      () => false,
-    );
-
-  return { searchPlaces, installedMapsApps, openDirections };
+  return { whileLocating, locate, searchPlaces, findSpot };
 }

@@ -1,81 +1,12 @@
 import * as v from 'valibot';
-import {
-  ALERT_KINDS,
-  DRIVE_SOURCES,
-  ENDINGS,
-  MAPS_APPS,
-  RUNNING_STATES,
-  CREATED_VIA,
-} from '../../core/model';
 import { EMPTY_RECORDS, type Records } from '../../core/state';
-import { areMinutesValid, type MinutesField } from '../../core/validation';
-
-const FORMAT_VERSION = 1;
-
-const instant = v.pipe(v.string(), v.transform(Date.parse), v.finite());
-const optionalInstant = v.nullable(instant);
-const degrees = (max: number) =>
-  v.pipe(v.number(), v.minValue(-max), v.maxValue(max));
-const minutes = (field: MinutesField) =>
-  v.pipe(
-    v.number(),
-    v.check(value => areMinutesValid(field, value)),
-  );
-
-const tripBasics = {
-  id: v.string(),
-  destinationName: v.string(),
-  destinationAddress: v.string(),
-  destLat: degrees(90),
-  destLng: degrees(180),
-  deadline: instant,
-  bufferMin: minutes('bufferMin'),
-  warningMin: minutes('warningMin'),
-  driveSec: v.pipe(v.number(), v.integer(), v.minValue(0)),
-  trafficComputedAt: optionalInstant,
-  leaveAt: instant,
-  readyAt: instant,
-  etaAt: optionalInstant,
-  createdVia: v.picklist(CREATED_VIA),
-};
-
-const runningTrip = v.object({
-  ...tripBasics,
-  state: v.picklist(RUNNING_STATES),
-  originLat: degrees(90),
-  originLng: degrees(180),
-  driveSource: v.picklist(DRIVE_SOURCES),
-  readyAlertAt: optionalInstant,
-  leaveAlertAt: optionalInstant,
-  savedAt: instant,
-  savedLeaveAt: instant,
-  departedAt: optionalInstant,
-  hasBeenAway: v.boolean(),
-  activityStartedAt: optionalInstant,
-  isActivityDismissed: v.boolean(),
-});
-
-const endedTrip = v.object({
-  ...tripBasics,
-  state: v.picklist(ENDINGS),
-  endedAt: instant,
-  outcomeMinutesEarly: v.nullable(v.pipe(v.number(), v.integer())),
-});
-
-const scheduledAlert = v.object({
-  id: v.string(),
-  tripId: v.string(),
-  kind: v.picklist(ALERT_KINDS),
-  fireAt: instant,
-  systemRequestId: v.string(),
-});
-
-const settings = v.object({
-  defaultWarningMin: minutes('warningMin'),
-  defaultBufferMin: minutes('bufferMin'),
-  preferredMapsApp: v.nullable(v.picklist(MAPS_APPS)),
-  alwaysUsePreferred: v.boolean(),
-});
+import { FORMAT_VERSION, migrate } from './migrations';
+import {
+  endedTripSchema,
+  runningTripSchema,
+  scheduledAlertSchema,
+  settingsSchema,
+} from './schemas';
 
 export interface Decoded<T> {
   value: T;
@@ -104,10 +35,10 @@ const many =
   };
 
 const readers: { [Name in keyof Records]: Reader<Records[Name]> } = {
-  trip: one(v.nullable(runningTrip)),
-  history: many(endedTrip),
-  alerts: many(scheduledAlert),
-  settings: one(settings),
+  trip: one(v.nullable(runningTripSchema)),
+  history: many(endedTripSchema),
+  alerts: many(scheduledAlertSchema),
+  settings: one(settingsSchema),
 };
 
 const envelope = v.pipe(
@@ -126,7 +57,9 @@ export function decodeRecord<Name extends keyof Records>(
   if (stored.success && stored.output.version > FORMAT_VERSION) {
     return { value: empty, health: 'fromNewerVersion' };
   }
-  const decoded = stored.success ? readers[name](stored.output.data) : null;
+  const decoded = stored.success
+    ? readers[name](migrate(name, stored.output))
+    : null;
   return decoded ?? { value: empty, health: 'damaged' };
 }
 

@@ -1,95 +1,84 @@
-import { SECOND } from '../../core/time/units';
-import type { RuntimeStore } from '../runtimeStore';
+import { alertChanges } from '../../core/alerts/changes';
+import { wantedAlerts } from '../../core/alerts/wanted';
+import type { WantedAlert } from '../../core/model';
 import { createReconciler, type Guard, type Reconciler } from '../reconciler';
-import { waitAtMost } from '../timeout';
-import { AlertBook } from './alertBook';
+import type { RuntimeStore } from '../runtimeStore';
 
-/** A new trip is stored before its alerts are set, but slow storage must not hold them up. */
-const STORAGE_HEAD_START = SECOND;
+const CHANNELS = {
+  timeSensitive: { port: 'alerts', refusal: 'isAlertRefused' },
+  alarm: { port: 'alarms', refusal: 'isAlarmRefused' },
+} as const;
 
+/** Tries every item, whatever becomes of the others. */
+async function allSucceed<T>(items: T[], work: (item: T) => Promise<void>) {
+  const outcomes = await Promise.allSettled(items.map(work));
+  return outcomes.every(({ status }) => status === 'fulfilled');
+}
+
+/** Carries out the core's changes for one urgency, so a failing alarm never costs a notification. */
 export function syncAlerts(
   store: RuntimeStore,
-  storeRecords: () => Promise<void>,
+  urgency: WantedAlert['urgency'],
+  afterTripIsStored: () => Promise<unknown>,
 ): Reconciler {
-  const { alerts: scheduler, clock } = store.phone;
-  const book = new AlertBook(store);
-  const leftovers = new Set<string>();
-  let tripId = store.trip?.id;
-  let hasStartedTrip = false;
-  let shouldSweep = true;
-  let isClearedForTheWay = false;
-
-  function forget() {
-    book.forget();
-    shouldSweep = true;
-    isClearedForTheWay = false;
-  }
-
-  async function clearLeftovers(guard: Guard) {
-    for (const id of leftovers) {
-      await book.clear(id, guard);
-      leftovers.delete(id);
-    }
-  }
-
-  /** The alerts of a trip that storage has lost are kept, until the user starts another. */
-  async function sweep(guard: Guard) {
-    await clearLeftovers(guard);
-    const onPhone = await guard(scheduler.listTripIds());
-    for (const id of [
-      ...onPhone,
-      ...store.state.alerts.map(alert => alert.tripId),
-    ]) {
-      const isOver =
-        hasStartedTrip || store.state.history.some(ended => ended.id === id);
-      if (isOver && id !== store.trip?.id) leftovers.add(id);
-    }
-    await clearLeftovers(guard);
-    shouldSweep = false;
-  }
-
-  /** False if the phone refused an alert. */
-  async function serveTrip(guard: Guard): Promise<boolean> {
-    const { trip } = store;
-    if (!trip || trip.id !== tripId) return true;
-    if (trip.state === 'onMyWay') {
-      if (!isClearedForTheWay) await book.clear(trip.id, guard);
-      book.forget();
-      isClearedForTheWay = true;
-      return true;
-    }
-    isClearedForTheWay = false;
-    const outcomes = await Promise.allSettled([
-      book.set(trip, 'leave', guard),
-      book.set(trip, 'ready', guard),
-    ]);
-    return outcomes.every(({ status }) => status === 'fulfilled');
-  }
+  const { port, refusal } = CHANNELS[urgency];
+  const scheduler = store.phone[port];
+  const wantedNow = () =>
+    wantedAlerts(store.state, store.status.regional).filter(
+      alert => alert.urgency === urgency,
+    );
+  const keyOf = (wanted: WantedAlert[]) =>
+    JSON.stringify([store.trip?.id, wanted]);
+  let syncedKey: string | null = null;
 
   async function reconcile(guard: Guard) {
-    if (store.trip?.id !== tripId) {
-      if (tripId) leftovers.add(tripId);
-      tripId = store.trip?.id;
-      hasStartedTrip ||= tripId !== undefined;
-      forget();
-      await waitAtMost(clock, STORAGE_HEAD_START, storeRecords());
-    }
-    const isAccepted = await serveTrip(guard);
-    store.report('isAlertRefused', !isAccepted);
-    if (shouldSweep) await sweep(guard);
-    if (!isAccepted) throw new Error('An alert was refused');
+    if (keyOf(wantedNow()) === syncedKey) return;
+    syncedKey = null;
+    await afterTripIsStored();
+    const listed = await guard(scheduler.list()).catch(() => null);
+    const wanted = wantedNow();
+    const key = keyOf(wanted);
+    const changes = alertChanges(
+      store.state,
+      wanted,
+      listed ?? [],
+      store.now(),
+    );
+
+    const areScheduled = await allSucceed(changes.schedule, async alert => {
+      await guard(scheduler.schedule(alert));
+      store.dispatch({ type: 'alertScheduled', alert });
+    });
+    store.setStatus(refusal, !areScheduled);
+    // An alarm at the old time is better than none.
+    const unwanted = areScheduled
+      ? [...changes.replaced, ...changes.cancel]
+      : changes.cancel;
+    const areCancelled = await allSucceed(unwanted, async id => {
+      await guard(scheduler.cancel(id));
+      store.dispatch({ type: 'alertCancelled', id });
+    });
+    const areCleared = await allSucceed(changes.cancelAll, tripId =>
+      guard(scheduler.cancelAll(tripId)),
+    );
+    if (!(listed && areScheduled && areCancelled && areCleared))
+      throw new Error('The alerts are not in order yet');
+    syncedKey = key;
   }
 
-  const reconciler = createReconciler(clock, { reconcile, forget });
-  store.follow(() => store.trip, reconciler.run);
-  store.follow(() => store.status.regional, reconciler.run);
+  const reconciler = createReconciler(store, {
+    reconcile,
+    forget() {
+      syncedKey = null;
+    },
+  });
+  store.watch(() => store.trip, reconciler.run);
+  store.watch(() => store.state.failedSave, reconciler.run);
+  // iOS may have dropped what it was given without permission.
+  store.watch(() => store.state.permissionStatus, reconciler.recheck);
+  store.watch(() => store.status.regional, reconciler.run);
   // A clock that is set back puts rung alerts ahead again, even if the trip is unchanged.
-  store.phone.regional.onChange(reconciler.run);
-  // iOS may drop what it was given while notifications were off. Learning that they are on is no change.
-  store.follow(
-    () => store.state.permissionStatus?.notifications ?? 'granted',
-    reconciler.recheck,
-  );
+  store.phone.regional.onChange(reconciler.recheck);
   void reconciler.run();
   return reconciler;
 }

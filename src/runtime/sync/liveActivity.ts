@@ -1,88 +1,82 @@
-import {
-  activityStateOf,
-  hasActivityRunOut,
-  wasActivityDismissed,
-} from '../../core/activity';
-import type { RunningTrip } from '../../core/model';
-import type { RuntimeStore } from '../runtimeStore';
+import { activityStateOf, activityStep } from '../../core/activity';
 import { createReconciler, type Guard, type Reconciler } from '../reconciler';
+import type { RuntimeStore } from '../runtimeStore';
+
+interface Shown {
+  tripId: string | null;
+  /** What it was last given. Null once ended; missing while unknown. */
+  content?: string | null;
+}
+
+const NONE: Shown = { tripId: null, content: null };
 
 export function syncLiveActivity(store: RuntimeStore): Reconciler {
-  const { liveActivity, clock } = store.phone;
-  /** What the phone shows for which trip; no content means no activity. Null when unknown. */
-  let shown: { tripId: string | undefined; content?: string } | null = null;
-  let lastSavedAt = store.trip?.savedAt;
+  const { liveActivity } = store.phone;
+  let shown: Shown | null = null;
+  let isEnabled = true;
 
-  async function update(trip: RunningTrip, guard: Guard) {
+  const nextStep = () =>
+    activityStep(store.state, shown?.tripId ?? null, store.now());
+
+  async function end(guard: Guard) {
+    if (shown?.content !== null) await guard(liveActivity.end());
+    shown = NONE;
+  }
+
+  async function reconcile(guard: Guard): Promise<void> {
+    shown ??= { tripId: await guard(liveActivity.runningTripId()) };
+    const [step, trip] = [nextStep(), store.trip];
+    if (step === 'end' || !trip) return end(guard);
+
     const state = activityStateOf(trip);
-    const content = JSON.stringify(state);
-    if (content !== shown?.content) await guard(liveActivity.update(state));
-    shown = { tripId: trip.id, content };
-  }
-
-  function noteStart(trip: RunningTrip) {
-    if (store.trip?.id === trip.id) store.dispatch({ type: 'activityStarted' });
-  }
-
-  async function adoptOrStart(trip: RunningTrip, guard: Guard) {
-    // A save in the background comes from Siri, which is allowed to start one.
-    const mayStart = store.state.isForeground || trip.savedAt !== lastSavedAt;
-    lastSavedAt = trip.savedAt;
-    shown = null;
-
-    const runningTripId = await guard(liveActivity.runningTripId());
-    if (store.trip?.id !== trip.id) return;
-    if (runningTripId === trip.id) {
-      if (trip.activityStartedAt === null) noteStart(trip);
-      return update(trip, guard);
-    }
-
-    const isDismissed = wasActivityDismissed(trip, store.now());
-    if (isDismissed && !trip.isActivityDismissed)
-      store.dispatch({ type: 'activityDismissed' });
-    const state = activityStateOf(trip);
-    if (
-      mayStart &&
-      !isDismissed &&
-      (await guard(liveActivity.start(trip.id, state)))
-    ) {
-      shown = { tripId: trip.id, content: JSON.stringify(state) };
-      return noteStart(trip);
-    }
-    // One that ran out lingers with its last leave time, which may now be wrong.
-    await guard(liveActivity.end());
-    shown = { tripId: trip.id };
-  }
-
-  const mayRenew = (trip: RunningTrip) =>
-    store.state.isForeground &&
-    shown?.content !== undefined &&
-    hasActivityRunOut(trip, store.now());
-
-  async function reconcile(guard: Guard) {
-    const { trip } = store;
-    const isKnown = shown !== null && shown.tripId === trip?.id;
-    if (!trip) {
-      if (!isKnown) await guard(liveActivity.end());
-      shown = { tripId: undefined };
-    } else if (!isKnown || mayRenew(trip)) {
-      await adoptOrStart(trip, guard);
-    } else if (shown?.content) {
-      await update(trip, guard);
+    const next = { tripId: trip.id, content: JSON.stringify(state) };
+    const note = (
+      type: 'activityStarted' | 'activityUpdated' | 'activityDismissed',
+    ) => {
+      if (store.trip?.id === trip.id) store.dispatch({ type });
+    };
+    switch (step) {
+      case 'dismiss':
+        return note('activityDismissed');
+      case 'adopt':
+        return note('activityStarted');
+      case 'start':
+        isEnabled &&= await guard(liveActivity.start(trip.id, state));
+        if (!isEnabled) return end(guard);
+        shown = next;
+        return note('activityStarted');
+      case 'update':
+        if (
+          shown.content !== next.content &&
+          !(await guard(liveActivity.update(state)))
+        ) {
+          shown = { tripId: null };
+          return void reconciler.run();
+        }
+        shown = next;
+        return note('activityUpdated');
     }
   }
 
-  const reconciler = createReconciler(clock, {
+  const reconciler = createReconciler(store, {
     reconcile,
     forget() {
       shown = null;
+      isEnabled = true;
     },
   });
-  store.follow(() => store.trip, reconciler.run);
-  store.follow(
+  // The user may have swiped it away since the app last looked, so look before anything else.
+  for (const hasUserActed of [
     () => store.state.isForeground,
-    () => store.trip && store.state.isForeground && reconciler.recheck(),
-  );
+    () => store.state.running?.tracking.isActivityRequested,
+  ]) {
+    store.watch(
+      hasUserActed,
+      () => store.trip && hasUserActed() && reconciler.recheck(),
+    );
+  }
+  store.watch(() => store.trip, reconciler.run);
+  store.watch(nextStep, reconciler.run);
   void reconciler.run();
   return reconciler;
 }

@@ -4,9 +4,9 @@ import { shallowEqual } from '../shallowEqual';
 
 /** Rereads the permissions and the regional settings whenever they may have changed. */
 export function syncPhoneSettings(store: RuntimeStore): Reconciler {
-  const { clock, permissions, regional, lifecycle } = store.phone;
+  const { permissions, regional, lifecycle } = store.phone;
 
-  const permissionsSync = createReconciler(clock, {
+  const permissionsSync = createReconciler(store, {
     async reconcile(guard) {
       const permissionStatus = await guard(permissions.read());
       if (!shallowEqual(permissionStatus, store.state.permissionStatus))
@@ -17,7 +17,7 @@ export function syncPhoneSettings(store: RuntimeStore): Reconciler {
   function rereadRegional() {
     const current = regional.read();
     if (!shallowEqual(current, store.status.regional))
-      store.report('regional', current);
+      store.setStatus('regional', current);
   }
 
   permissions.onChange(permissionsSync.run);

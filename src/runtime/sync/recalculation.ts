@@ -1,59 +1,42 @@
-import { bestOrigin, isFresh } from '../../core/tracking';
-import { destinationOf, trafficQuestionOf } from '../../core/trip';
-import { accuracyFor, recalculationDueAt } from '../../core/schedule';
-import { askPosition, askTraffic } from '../requests';
+import { isLocationPrecise } from '../../core/permissions';
+import { trafficQuestionOf } from '../../core/recalculation';
+import { recalculationDueAt } from '../../core/schedule';
+import type { Locator } from '../locator';
 import type { RuntimeStore } from '../runtimeStore';
+import { fetchTraffic } from '../traffic';
 
-export function syncRecalculation(store: RuntimeStore) {
+export function syncRecalculation(store: RuntimeStore, locator: Locator) {
   let attempts = 0;
 
   async function recalculate() {
     const attempt = ++attempts;
-    store.dispatch({ type: 'attemptStarted' });
     /** Null once the trip was edited, replaced or ended, or the attempt abandoned. */
     const stillRunning = () => {
       const { running } = store.state;
-      return attempt === attempts && running?.tracking.isAsking
+      return attempt === attempts && running?.tracking.isRecalculating
         ? running
         : null;
     };
 
-    let running = stillRunning();
-    if (running && !isFresh(running.tracking.fix, store.now())) {
-      const fix = await askPosition(
-        store.phone,
-        accuracyFor(running.trip, store.now()),
-      );
-      if (fix) store.dispatch({ type: 'fixReceived', fix });
-      running = stillRunning();
-    }
+    store.dispatch({ type: 'recalculationStarted' });
+    await locator.anyFix();
+    const running = stillRunning();
     if (!running) return;
-
-    const { trip, tracking } = running;
-    const origin = bestOrigin(tracking);
-    const isPlaced = isFresh(tracking.fix, store.now());
-    // Before leaving, the last known place is a fair guess. On the way it is surely wrong.
-    const { answers, failure } =
-      isPlaced || trip.state !== 'onMyWay'
-        ? await askTraffic(
-            store.phone,
-            { origin, dest: destinationOf(trip) },
-            trafficQuestionOf(trip),
-          )
-        : { answers: {}, failure: null };
-    if (stillRunning()) {
-      store.dispatch({
-        type: 'attemptEnded',
-        origin,
-        answers,
-        failure,
-        isPlaced,
-      });
-    }
+    // The gap between requests counts from here, however long the fix took.
+    store.dispatch({ type: 'recalculationStarted' });
+    const question = trafficQuestionOf(
+      running,
+      isLocationPrecise(store.state.permissionStatus),
+      store.now(),
+    );
+    const report = await fetchTraffic(store.phone, question);
+    if (stillRunning())
+      store.dispatch({ type: 'recalculationEnded', question, report });
   }
 
   function recalculateIfDue() {
-    if (recalculationDueAt(store.state) <= store.now()) void recalculate();
+    if (recalculationDueAt(store.state, store.caughtUpAt) <= store.now())
+      void recalculate();
   }
 
   store.subscribe(recalculateIfDue);

@@ -1,4 +1,5 @@
 import { recordsOf } from '../../core/state';
+import { SECOND } from '../../core/time/units';
 import type { RuntimeStore } from '../runtimeStore';
 import { createReconciler, type Guard } from '../reconciler';
 import { encodeRecord } from '../storage/format';
@@ -8,8 +9,11 @@ import {
   RECORD_NAMES,
   type RecordName,
 } from '../storage/load';
+import { waitAtMost } from '../timeout';
 
-const asideKeyOf = (name: RecordName) => `${keyOf(name)}.damaged`;
+const STORAGE_HEAD_START = SECOND;
+
+const damagedKeyOf = (name: RecordName) => `${keyOf(name)}.damaged`;
 
 /** Writes each record when it changes, and no other. */
 export function syncRecords(store: RuntimeStore, { records, damaged }: Loaded) {
@@ -20,6 +24,7 @@ export function syncRecords(store: RuntimeStore, { records, damaged }: Loaded) {
   /** A write that was given up may yet land on top of a later one. */
   const givenUp = new Set<RecordName>();
   let shouldEraseCopies = false;
+  let storedTripId = records.trip?.id;
 
   async function writeChanges(guard: Guard) {
     const wanted = recordsOf(store.state);
@@ -27,7 +32,7 @@ export function syncRecords(store: RuntimeStore, { records, damaged }: Loaded) {
       if (wanted[name] === written.get(name)) continue;
       const damagedText = damaged.get(name);
       if (damagedText !== undefined) {
-        await guard(storage.setItem(asideKeyOf(name), damagedText));
+        await guard(storage.setItem(damagedKeyOf(name), damagedText));
         damaged.delete(name);
       }
       try {
@@ -38,23 +43,24 @@ export function syncRecords(store: RuntimeStore, { records, damaged }: Loaded) {
       }
       written.set(name, wanted[name]);
     }
+    storedTripId = wanted.trip?.id;
     if (shouldEraseCopies) {
       await guard(
         Promise.all(
-          RECORD_NAMES.map(name => storage.removeItem(asideKeyOf(name))),
+          RECORD_NAMES.map(name => storage.removeItem(damagedKeyOf(name))),
         ),
       );
       shouldEraseCopies = false;
     }
   }
 
-  const reconciler = createReconciler(clock, {
+  const reconciler = createReconciler(store, {
     async reconcile(guard) {
       try {
         await writeChanges(guard);
-        store.report('isWriteFailing', false);
+        store.setStatus('isWriteFailing', false);
       } catch (error) {
-        store.report('isWriteFailing', true);
+        store.setStatus('isWriteFailing', true);
         throw error;
       }
     },
@@ -66,18 +72,23 @@ export function syncRecords(store: RuntimeStore, { records, damaged }: Loaded) {
   /** Overwrites the damaged records with what could be read of them. */
   function replaceDamaged() {
     for (const name of damaged.keys()) written.delete(name);
-    store.report('hasDamagedRecords', false);
+    store.setStatus('hasDamagedRecords', false);
     void reconciler.run();
   }
 
-  store.follow(() => store.trip, reconciler.run);
-  store.follow(() => store.state.history, reconciler.run);
-  store.follow(() => store.state.alerts, reconciler.run);
-  store.follow(() => store.state.settings, reconciler.run);
+  store.watch(() => store.trip, reconciler.run);
+  store.watch(() => store.state.history, reconciler.run);
+  store.watch(() => store.state.alerts, reconciler.run);
+  store.watch(() => store.state.settings, reconciler.run);
   void reconciler.run();
 
   return {
     run: reconciler.run,
+    /** Alerts wait for this, or a kill could leave them with no trip. Slow storage must not hold them up. */
+    async afterTripIsStored() {
+      if (store.trip?.id !== storedTripId)
+        await waitAtMost(clock, STORAGE_HEAD_START, reconciler.run());
+    },
     replaceDamaged,
     eraseDamagedCopies() {
       shouldEraseCopies = true;

@@ -30,6 +30,6 @@ export function syncWakeUp(store: RuntimeStore) {
     arm();
   };
   regional.onChange(rearm);
-  store.follow(() => store.state.isForeground, rearm);
+  store.watch(() => store.state.isForeground, rearm);
   arm();
 }

@@ -1,59 +1,61 @@
+import { alarmId } from '../../../core/alerts/ids';
+import { alarms } from '../alarms';
 import { alerts } from '../alerts';
 import { native, nativeError } from './nativeBoundary';
 
 jest.mock('../specs/NativePhone', () => require('./nativeBoundary'));
 
-const wording = { title: 'Leave now', body: 'Airport by 18:00' };
+const leave = {
+  id: 'a/leave',
+  tripId: 'a',
+  kind: 'leave',
+  fireAt: 2000,
+  title: 'Leave now',
+  body: 'Airport by 18:00',
+  urgency: 'timeSensitive',
+  hasOnMyWayButton: true,
+};
 
-test('only the leave alert is time-sensitive', async () => {
-  await alerts.schedule('a', 'ready', 1000, wording);
-  await alerts.schedule('a', 'leave', 2000, wording);
+test("an alert carries its trip's id only if it has the button", async () => {
+  await alerts.schedule(leave);
+  await alerts.schedule({ ...leave, hasOnMyWayButton: false });
   expect(native.scheduleAlert.mock.calls).toEqual([
-    ['a/ready', 1000, 'Leave now', 'Airport by 18:00', false],
-    ['a/leave', 2000, 'Leave now', 'Airport by 18:00', true],
+    ['a/leave', 2000, 'Leave now', 'Airport by 18:00', true, 'a'],
+    ['a/leave', 2000, 'Leave now', 'Airport by 18:00', true, null],
+  ]);
+  expect(native.removeAlerts).not.toHaveBeenCalled();
+});
+
+test('cancel removes one alert, and cancelAll every kind in one call', async () => {
+  await alerts.cancel('a/ready');
+  await alerts.cancelAll('a');
+  expect(native.removeAlerts.mock.calls).toEqual([
+    [['a/ready']],
+    [['a/ready', 'a/leave', 'a/reminder', 'a/notSaved']],
   ]);
 });
 
-test('rescheduling reuses the identifier and withdraws nothing', async () => {
-  const first = await alerts.schedule('a', 'leave', 2000, wording);
-  expect(await alerts.schedule('a', 'leave', 3000, wording)).toBe(first);
-  expect(await alerts.schedule('b', 'leave', 3000, wording)).not.toBe(first);
-  expect(native.removePendingAlerts).not.toHaveBeenCalled();
-});
-
-test('cancel leaves an alert that has rung on screen', async () => {
-  await alerts.cancel(await alerts.schedule('a', 'ready', 1000, wording));
-  expect(native.removePendingAlerts).toHaveBeenCalledWith(['a/ready']);
-  expect(native.removeDeliveredAlerts).not.toHaveBeenCalled();
-});
-
-test('cancelAll clears both kinds, pending and delivered', async () => {
-  await alerts.cancelAll('a');
-  const both = ['a/ready', 'a/leave'];
-  expect(native.removePendingAlerts).toHaveBeenCalledWith(both);
-  expect(native.removeDeliveredAlerts).toHaveBeenCalledWith(both);
-});
-
-test('each trip with an alert is listed once', async () => {
-  native.listPendingAlerts.mockResolvedValue(['a/leave']);
-  native.listDeliveredAlerts.mockResolvedValue(['b/leave', 'a/ready']);
-  expect(await alerts.listTripIds()).toEqual(['a', 'b']);
-});
-
-test('an alert is pending only until it rings', async () => {
-  native.listPendingAlerts.mockResolvedValue(['a/leave']);
-  expect(await alerts.isPending('a/leave')).toBe(true);
-  expect(await alerts.isPending('a/ready')).toBe(false);
+test("cancelAll leaves another trip's alarms alone", async () => {
+  const [mine, other] = ['11111111', '22222222'].map(tripId =>
+    alarmId(tripId, 'leave', 2000),
+  );
+  native.listAlarms.mockResolvedValue([mine, other]);
+  expect(await alarms.list()).toEqual([
+    { id: mine, isPending: true },
+    { id: other, isPending: true },
+  ]);
+  await alarms.cancelAll('11111111');
+  expect(native.cancelAlarm.mock.calls).toEqual([[mine]]);
 });
 
 test.each([
-  ['scheduleAlert', () => alerts.schedule('a', 'leave', 1000, wording)],
-  ['removePendingAlerts', () => alerts.cancel('a/leave')],
-  ['removePendingAlerts', () => alerts.cancelAll('a')],
-  ['removeDeliveredAlerts', () => alerts.cancelAll('a')],
-  ['listPendingAlerts', () => alerts.listTripIds()],
-  ['listDeliveredAlerts', () => alerts.listTripIds()],
-  ['listPendingAlerts', () => alerts.isPending('a/leave')],
+  ['scheduleAlert', () => alerts.schedule(leave)],
+  ['removeAlerts', () => alerts.cancel('a/leave')],
+  ['removeAlerts', () => alerts.cancelAll('a')],
+  ['listAlerts', () => alerts.list()],
+  ['scheduleAlarm', () => alarms.schedule(leave)],
+  ['cancelAlarm', () => alarms.cancel('a')],
+  ['listAlarms', () => alarms.cancelAll('a')],
 ] as const)('a failure of %s reaches the caller', async (method, call) => {
   const failure = nativeError('failed');
   native[method].mockRejectedValue(failure);

@@ -37,7 +37,7 @@ test('ids and regional settings are read afresh at each use', () => {
 
 test.each([
   ['regional', 'onRegionalChange'],
-  ['permissions', 'onGrantsChange'],
+  ['permissions', 'onPermissionsChange'],
 ] as const)('%s changes are reported until stopped', (port, event) => {
   const listener = jest.fn();
   const stop = phone[port].onChange(listener);
@@ -61,23 +61,23 @@ describe('permissions', () => {
   test('each step raises its own prompt', async () => {
     await phone.permissions.request('whileInUse');
     await phone.permissions.request('always');
-    expect(native.askForNotifications).not.toHaveBeenCalled();
+    expect(native.requestNotifications).not.toHaveBeenCalled();
     await phone.permissions.request('notifications');
-    expect(native.askForLocation.mock.calls).toEqual([[false], [true]]);
-    expect(native.askForNotifications).toHaveBeenCalledTimes(1);
+    expect(native.requestLocation.mock.calls).toEqual([[false], [true]]);
+    expect(native.requestNotifications).toHaveBeenCalledTimes(1);
   });
 
   test('the permissionStatus come from the phone', async () => {
     const permissionStatus = { location: 'always', isTimeSensitiveOn: false };
-    native.readGrants.mockResolvedValue(permissionStatus);
+    native.readPermissions.mockResolvedValue(permissionStatus);
     expect(await phone.permissions.read()).toEqual(permissionStatus);
   });
 
   test.each([
-    [native.readGrants, () => phone.permissions.read()],
-    [native.askForLocation, () => phone.permissions.request('always')],
+    [native.readPermissions, () => phone.permissions.read()],
+    [native.requestLocation, () => phone.permissions.request('always')],
     [
-      native.askForNotifications,
+      native.requestNotifications,
       () => phone.permissions.request('notifications'),
     ],
     [Linking.openSettings, () => phone.permissions.openSystemSettings()],

@@ -1,6 +1,8 @@
 import { AppState, type AppStateStatus } from 'react-native';
 import { lifecycle } from '../lifecycle';
 
+jest.mock('../specs/NativePhone', () => require('./nativeBoundary'));
+
 function heardOf(launchState: AppStateStatus, ...states: AppStateStatus[]) {
   AppState.currentState = launchState;
   const heard: boolean[] = [];

@@ -9,11 +9,20 @@ import {
 
 type NativePlace = { name: string; address: string; lat: number; lng: number };
 
-type NativeGrants = {
+type NativePermissionStatus = {
   location: 'notAsked' | 'denied' | 'whileInUse' | 'always';
   isLocationPrecise: boolean;
   notifications: 'notAsked' | 'denied' | 'granted';
   isTimeSensitiveOn: boolean;
+  alarms: 'unavailable' | 'notAsked' | 'denied' | 'granted';
+};
+
+type NativeAlert = {
+  id: string;
+  isPending: boolean;
+  /** As given to scheduleAlert. Missing on an alert that release 1.0 set. */
+  fireAt?: number;
+  body: string;
 };
 
 type NativeRegional = {
@@ -47,23 +56,34 @@ export interface Spec extends TurboModule {
     title: string,
     body: string,
     isTimeSensitive: boolean,
+    /** Adds the "On my way" button, which sends this id as a voice request. */
+    onMyWayTripId: string | null,
   ): Promise<void>;
-  removePendingAlerts(identifiers: string[]): Promise<void>;
-  removeDeliveredAlerts(identifiers: string[]): Promise<void>;
-  listPendingAlerts(): Promise<string[]>;
-  listDeliveredAlerts(): Promise<string[]>;
+  /** Removes them whether pending or delivered. */
+  removeAlerts(identifiers: string[]): Promise<void>;
+  listAlerts(): Promise<NativeAlert[]>;
+
+  // Alarm ids are UUIDs in lower case. Before iOS 26.1 the list is empty and scheduling rejects.
+  scheduleAlarm(uuid: string, fireAt: number, title: string): Promise<void>;
+  cancelAlarm(uuid: string): Promise<void>;
+  listAlarms(): Promise<string[]>;
 
   runningActivityTripId(): Promise<string | null | undefined>;
   startActivity(tripId: string, stateJson: string): Promise<boolean>;
-  updateActivity(stateJson: string): Promise<void>;
+  updateActivity(stateJson: string): Promise<boolean>;
   endActivities(): Promise<void>;
 
   setRelaunchOnMove(isOn: boolean): Promise<void>;
 
-  readGrants(): Promise<NativeGrants>;
-  askForLocation(isAlways: boolean): Promise<void>;
-  askForNotifications(): Promise<void>;
-  readonly onGrantsChange: CodegenTypes.EventEmitter<void>;
+  beginBackgroundTask(name: string): void;
+  /** Does nothing for a task that iOS has already ended. */
+  endBackgroundTask(name: string): void;
+
+  readPermissions(): Promise<NativePermissionStatus>;
+  requestLocation(isAlways: boolean): Promise<void>;
+  requestNotifications(): Promise<void>;
+  requestAlarms(): Promise<void>;
+  readonly onPermissionsChange: CodegenTypes.EventEmitter<void>;
 
   readRegional(): NativeRegional;
   readonly onRegionalChange: CodegenTypes.EventEmitter<void>;

@@ -4,7 +4,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { AppIcon, AppText } from '../../../components/ui';
-import { shownEta } from '../../../core/leaveTime';
+import { shownEta } from '../../../core/eta';
 import { phaseSpan } from '../../../core/phases';
 import { clockText } from '../../../core/time/wording';
 import { FADE_MS, phaseStyles, space } from '../../../theme';
@@ -57,7 +57,7 @@ export function PhaseCard({ trip, failure, regional }: TrafficProps) {
             {'Leave\nnow'}
           </AppText>
         )}
-        {trip.etaAt !== null && (
+        {trip.state === 'onMyWay' && (
           <RingLabel
             value={clockText(shownEta(trip.etaAt), regional)}
             caption="expected arrival"

@@ -1,6 +1,6 @@
 import { useClockSelector } from '../../../components/clock';
 import { AppText } from '../../../components/ui';
-import { minutesLate, minutesToSpare } from '../../../core/leaveTime';
+import { minutesLate, minutesToSpare } from '../../../core/eta';
 import type { Regional, RunningTrip } from '../../../core/model';
 import { minutesText } from '../../../core/time/wording';
 import { useMomentText } from '../../shared/useMomentText';
@@ -18,7 +18,7 @@ export function PhaseStatus({ trip, regional, color }: PhaseStatusProps) {
 
   let headline = `Leave at ${moment(trip.leaveAt)}`;
   let detail = null;
-  if (trip.etaAt !== null) {
+  if (trip.state === 'onMyWay') {
     const spare = minutesToSpare(trip, trip.etaAt);
     const due = `Due ${moment(trip.deadline)}`;
     headline = lateMin ? `${lateMin} min late` : 'On time';

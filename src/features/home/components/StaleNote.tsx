@@ -5,7 +5,7 @@ import type { Regional, RunningTrip } from '../../../core/model';
 import {
   isTrafficStale,
   type RecalculationFailure,
-} from '../../../core/tracking';
+} from '../../../core/traffic';
 import { useMomentText } from '../../shared/useMomentText';
 
 export interface TrafficProps {

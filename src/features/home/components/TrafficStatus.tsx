@@ -2,7 +2,7 @@ import { useClockSelector } from '../../../components/clock';
 import { AppText } from '../../../components/ui';
 import { minutesPast } from '../../../core/leaveTime';
 import { minutesText } from '../../../core/time/wording';
-import { isTrafficStale } from '../../../core/tracking';
+import { isTrafficStale } from '../../../core/traffic';
 import { appColors } from '../../../theme';
 import { DRIVE_SOURCE_NAMES } from '../../shared/driveSources';
 import { useMomentText } from '../../shared/useMomentText';

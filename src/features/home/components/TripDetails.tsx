@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText } from '../../../components/ui';
-import { driveMinutes, leaveShiftMinutes } from '../../../core/leaveTime';
+import { driveMinutes } from '../../../core/leaveTime';
 import { minutesText } from '../../../core/time/wording';
 import { appColors, type IconName, space } from '../../../theme';
 import { useMomentText } from '../../shared/useMomentText';
@@ -30,14 +30,14 @@ function DetailRow({
 /** The sum behind the leave time, in the order that the day goes. */
 export function TripDetails({ trip, failure, regional }: TrafficProps) {
   const moment = useMomentText(regional);
-  const isBeforeLeaving = trip.etaAt === null;
-  const shift = isBeforeLeaving ? leaveShiftMinutes(trip) : 0;
+  const isBeforeLeaving = trip.state !== 'onMyWay';
+  const shift = isBeforeLeaving ? trip.leaveShiftMin : 0;
   return (
     <>
       {shift !== 0 && (
         <AppText variant="bodyBold" color={appColors.primary}>
-          {minutesText(Math.abs(shift))} {shift < 0 ? 'earlier' : 'later'} than
-          at {moment(trip.savedAt)}
+          Leave time moved {minutesText(Math.abs(shift))}{' '}
+          {shift < 0 ? 'earlier' : 'later'}
         </AppText>
       )}
       {isBeforeLeaving && (

@@ -5,13 +5,12 @@ import {
   inMinutes,
   LIVE_DRIVE,
   LONG_NAMED_PLACE,
-  NOW,
+  onTheWay,
   pastTrip,
   REGIONAL,
   tripDueIn,
   TWELVE_HOUR,
 } from '../../../../.storybook/samples';
-import { departedTrip } from '../../../core/trip';
 import { TripHomeView } from './TripHomeScreen.view';
 
 const meta = {
@@ -54,7 +53,7 @@ export const DaysAhead: ViewStory = {
   },
 };
 export const MovedEarlier: ViewStory = {
-  args: { trip: { ...tripDueIn(200), savedLeaveAt: inMinutes(168) } },
+  args: { trip: { ...tripDueIn(200), leaveShiftMin: -6 } },
 };
 export const GetReady: ViewStory = { args: { trip: tripDueIn(48.75) } };
 export const LastSeconds: ViewStory = { args: { trip: tripDueIn(38.5) } };
@@ -63,10 +62,10 @@ export const Late: ViewStory = {
   args: { trip: tripDueIn(31, LONG_NAMED_PLACE) },
 };
 export const OnTheWay: ViewStory = {
-  args: { trip: departedTrip(tripDueIn(44), NOW) },
+  args: { trip: onTheWay(tripDueIn(44)) },
 };
 export const LateOnTheWay: ViewStory = {
-  args: { regional: TWELVE_HOUR, trip: departedTrip(tripDueIn(31), NOW) },
+  args: { regional: TWELVE_HOUR, trip: onTheWay(tripDueIn(31)) },
 };
 export const StaleTraffic: ViewStory = {
   args: { failure: 'offline', trip: tripDueIn(48, AIRPORT, oldDrive) },
@@ -78,6 +77,7 @@ export const NoPosition: ViewStory = { args: { failure: 'noPosition' } };
 export const ManualDrive: ViewStory = {
   args: {
     trip: tripDueIn(90, AIRPORT, {
+      ...LIVE_DRIVE,
       driveSec: 2100,
       driveSource: 'manual',
       trafficComputedAt: null,

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { preferredMapsApp } from '../../../core/mapsApps';
 import type { RunningState, RunningTrip } from '../../../core/model';
 import { SECOND } from '../../../core/time/units';
 import { destinationOf } from '../../../core/trip';
@@ -39,8 +40,8 @@ export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
   useAnnouncedPhase(trip?.state);
 
   async function openInMaps(running: RunningTrip) {
-    const app = settings.alwaysUsePreferred ? settings.preferredMapsApp : null;
-    if (!app || !(await commands.installedMapsApps()).includes(app)) {
+    const app = preferredMapsApp(settings, await commands.installedMapsApps());
+    if (!app) {
       navigation.navigate('MapsPicker', {});
     } else if (!(await commands.openDirections(app, destinationOf(running)))) {
       navigation.navigate('MapsPicker', { failedApp: app });
@@ -55,8 +56,8 @@ export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
     openInMaps: () => trip && openInMaps(trip),
     onMyWay: () => commands.markOnMyWay(trip?.id),
     arrived: () =>
-      Math.abs(now() - (trip?.departedAt ?? 0)) >= DOUBLE_TAP &&
-      commands.markArrived(trip?.id),
+      Math.abs(now() - (trip?.state === 'onMyWay' ? trip.departedAt : 0)) >=
+        DOUBLE_TAP && commands.markArrived(trip?.id),
     requestCancel: () => setTripIdToCancel(trip?.id),
     keepTrip: () => setTripIdToCancel(undefined),
     cancel: () => commands.cancelTrip(tripIdToCancel),

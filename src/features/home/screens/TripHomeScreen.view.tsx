@@ -8,7 +8,7 @@ import {
   Surface,
 } from '../../../components/ui';
 import type { EndedTrip, Regional, RunningTrip } from '../../../core/model';
-import type { RecalculationFailure } from '../../../core/tracking';
+import type { RecalculationFailure } from '../../../core/traffic';
 import type { StorageStatus } from '../../../runtime/runtimeStore';
 import { appColors, useIsTextLarge } from '../../../theme';
 import {

@@ -25,11 +25,7 @@ export function MapsPickerScreen({
   async function choose(app: MapsApp) {
     if (!(await commands.openDirections(app, destination)))
       return setFailedApp(app);
-    if (isAlways)
-      void commands.changeSettings({
-        preferredMapsApp: app,
-        alwaysUsePreferred: true,
-      });
+    if (isAlways) void commands.preferMapsApp(app);
     navigation.popTo('Home');
   }
 

@@ -90,12 +90,17 @@ export function SettingsView(props: SettingsViewProps) {
           <PermissionRows permissionStatus={permissionStatus} />
         )}
         {/* iOS lists a permission in its own settings only once it has been asked for. */}
-        {permissionStatus && nextPermissionStep(permissionStatus, []) && (
-          <AppButton
-            label="Ask for permission"
-            onPress={onRequestPermissions}
-          />
-        )}
+        {permissionStatus &&
+          nextPermissionStep(
+            permissionStatus,
+            { hasAskedForAlways: true, hasAlarm: false },
+            [],
+          ) && (
+            <AppButton
+              label="Ask for permission"
+              onPress={onRequestPermissions}
+            />
+          )}
         <AppButton
           label="Open iPhone Settings"
           variant="secondary"

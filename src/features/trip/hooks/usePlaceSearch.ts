@@ -29,6 +29,9 @@ export function usePlaceSearch(
   }>();
   const isSearching = place === null && query.text.trim() !== '';
 
+  // Started now, so that the position is there by the first search.
+  useEffect(() => void commands.locate(), [commands]);
+
   useEffect(() => {
     if (!isSearching) return;
     let isCurrent = true;

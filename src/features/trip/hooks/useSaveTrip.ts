@@ -31,9 +31,14 @@ export function useSaveTrip(request: SaveRequest) {
   async function attempt(replacesTripId?: string): Promise<SaveOutcome> {
     const errors = validateDraft(request, now());
     if (Object.keys(errors).length > 0) return { kind: 'invalid', errors };
-    const { permissionStatus } = snapshot();
+    const { permissionStatus, settings } = snapshot();
     const step =
-      permissionStatus && nextPermissionStep(permissionStatus, asked.current);
+      permissionStatus &&
+      nextPermissionStep(
+        permissionStatus,
+        { ...settings, hasAlarm: request.hasAlarm },
+        asked.current,
+      );
     return step
       ? { kind: 'needsPermission', step }
       : commands.saveTrip({ ...request, replacesTripId });

@@ -78,6 +78,7 @@ export function useTripDraft(params: Params) {
     bufferMin: parseMinutes(values.buffer),
     warningMin: parseMinutes(values.warning),
     manualDriveMin: manualText?.trim() ? parseMinutes(manualText) : undefined,
+    hasAlarm: false,
     pickedOrigin: origin.input.place ?? undefined,
     createdVia: values.createdVia,
     editsTripId: isEditing ? params.editsTripId : undefined,

@@ -1,9 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useClockSelector } from '../../../components/clock';
 import { leaveTimes, suggestedBuffer } from '../../../core/leaveTime';
-import { driveToSave } from '../../../core/traffic';
+import { driveToSave, type Quote } from '../../../core/quote';
 import { areMinutesValid, validateDeadline } from '../../../core/validation';
-import type { Quote } from '../../../runtime/commands/quote';
 import type { SaveRequest } from '../../../runtime/commands/save';
 import { useCommands, useRuntimeState } from '../../../store';
 import type { TripPreview } from '../tripPreview';
@@ -19,6 +18,7 @@ export function useTripPreview(request: SaveRequest): TripPreview {
     manualDriveMin,
     pickedOrigin,
     editsTripId,
+    createdVia,
   } = request;
   const commands = useCommands();
   const location = useRuntimeState('permissionStatus')?.location;
@@ -52,6 +52,7 @@ export function useTripPreview(request: SaveRequest): TripPreview {
         bufferMin,
         pickedOrigin,
         editsTripId,
+        createdVia,
       });
       if (isCurrent) setResponse({ requestKey, quote });
     };
@@ -73,6 +74,7 @@ export function useTripPreview(request: SaveRequest): TripPreview {
     bufferMin,
     pickedOrigin,
     editsTripId,
+    createdVia,
   ]);
 
   if (!destination) return { kind: 'waiting', for: 'destination' };

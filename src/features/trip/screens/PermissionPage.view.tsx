@@ -25,6 +25,11 @@ const REASONS = {
     description:
       'One alert says to get ready, and a time-sensitive one says to leave, even in a Focus.',
   },
+  alarms: {
+    icon: 'bell',
+    title: 'Hear it when muted',
+    description: 'An alarm rings even when your iPhone is muted.',
+  },
 } as const;
 
 interface PermissionPageViewProps {

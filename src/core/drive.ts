@@ -1,0 +1,38 @@
+import type { Drive, DriveSource, GeoPoint } from './model';
+
+/** It has a name only if the user picked it. */
+export interface Origin extends GeoPoint {
+  name?: string | null;
+}
+
+export const originOf = (drive: Drive): Origin => ({
+  lat: drive.originLat,
+  lng: drive.originLng,
+  name: drive.originName,
+});
+
+export const driveFrom = (
+  origin: Origin,
+  driveSec: number,
+  driveSource: DriveSource,
+  trafficComputedAt: number | null,
+): Drive => ({
+  driveSec,
+  driveSource,
+  trafficComputedAt,
+  originLat: origin.lat,
+  originLng: origin.lng,
+  originName: origin.name ?? null,
+  estimatedFrom: null,
+});
+
+/** A trip's drive without the rest of the trip, so that it can be spread over another. */
+export const driveOf = (trip: Drive): Drive => ({
+  ...driveFrom(
+    originOf(trip),
+    trip.driveSec,
+    trip.driveSource,
+    trip.trafficComputedAt,
+  ),
+  estimatedFrom: trip.estimatedFrom,
+});

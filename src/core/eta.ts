@@ -1,0 +1,32 @@
+import { type Goal, minutesPast, parkBy } from './leaveTime';
+import type { Drive, RunningTrip, TripOnTheWay } from './model';
+import { OVERDUE_AFTER } from './thresholds';
+import { MINUTE, SECOND } from './time/units';
+
+export const etaLeavingAt = ({ driveSec }: Drive, instant: number) =>
+  instant + driveSec * SECOND;
+
+/** A result or a position would have renewed it by then. */
+export const etaExpiresAt = ({ etaAt, driveSec }: TripOnTheWay) =>
+  etaAt - driveSec * SECOND + OVERDUE_AFTER;
+
+/** Never in the past, and null when the app no longer knows. */
+export const currentEta = (trip: TripOnTheWay, now: number) =>
+  now > etaExpiresAt(trip) ? null : Math.max(trip.etaAt, now);
+
+/** Rounded up, as lateness is, so that the two add up on screen. */
+export const shownEta = (etaAt: number) => Math.ceil(etaAt / MINUTE) * MINUTE;
+
+/** Whole minutes between the ETA plus buffer and the deadline; negative when late. */
+export const minutesToSpare = (goal: Goal, etaAt: number) =>
+  Math.floor((parkBy(goal) - etaAt) / MINUTE);
+
+export const minutesLateFor = (goal: Goal, etaAt: number) =>
+  Math.max(0, -minutesToSpare(goal, etaAt));
+
+/** Null where there is no verdict: before the leave phase, and on the way with no ETA. */
+export function minutesLate(trip: RunningTrip, now: number): number | null {
+  if (trip.state === 'leave') return minutesPast(trip.leaveAt, now);
+  const etaAt = trip.state === 'onMyWay' ? currentEta(trip, now) : null;
+  return etaAt === null ? null : minutesLateFor(trip, etaAt);
+}
