@@ -8,11 +8,11 @@ export function ScreenHeader({
   onBack,
 }: {
   title: string;
-  onBack(): void;
+  onBack?(): void;
 }) {
   return (
     <>
-      <IconButton label="Back" icon="back" onPress={onBack} />
+      {onBack && <IconButton label="Back" icon="back" onPress={onBack} />}
       <AppText
         variant="headerTitle"
         role="heading"
@@ -21,7 +21,7 @@ export function ScreenHeader({
       >
         {title}
       </AppText>
-      <View style={styles.spacer} />
+      {onBack && <View style={styles.spacer} />}
     </>
   );
 }

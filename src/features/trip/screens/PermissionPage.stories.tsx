@@ -9,7 +9,6 @@ const meta = {
     step: 'whileInUse',
     isBusy: false,
     onContinue: doNothing,
-    onBack: doNothing,
   },
 } satisfies Meta<typeof PermissionPageView>;
 

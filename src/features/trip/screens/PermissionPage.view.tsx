@@ -32,24 +32,27 @@ const REASONS = {
   },
 } as const;
 
-interface PermissionPageViewProps {
+export interface PermissionPageViewProps {
   step: PermissionStep;
   isBusy: boolean;
   onContinue(): void;
-  onBack(): void;
 }
 
 export function PermissionPageView({
   step,
   isBusy,
   onContinue,
-  onBack,
 }: PermissionPageViewProps) {
   return (
     <Screen
-      header={<ScreenHeader title="Permissions" onBack={onBack} />}
+      header={<ScreenHeader title="Permissions" />}
       footer={
-        <AppButton label="Continue" isBusy={isBusy} onPress={onContinue} />
+        <AppButton
+          key={step}
+          label="Continue"
+          isBusy={isBusy}
+          onPress={onContinue}
+        />
       }
     >
       <EmptyView {...REASONS[step]} />

@@ -8,7 +8,7 @@ import { useTripPreview } from '../hooks/useTripPreview';
 import { usePaste } from '../hooks/usePaste';
 import { useSaveTrip } from '../hooks/useSaveTrip';
 import { useTripDraft } from '../hooks/useTripDraft';
-import { PermissionPageView } from './PermissionPage.view';
+import { PermissionPage } from './PermissionPage';
 import { TripFormView } from './TripFormScreen.view';
 
 export function TripFormScreen({ navigation, route }: RouteProps<'TripForm'>) {
@@ -27,28 +27,18 @@ export function TripFormScreen({ navigation, route }: RouteProps<'TripForm'>) {
     navigation,
     isSaved,
     isDirty: draft.isDirty,
-    isSaving: isBusy,
+    isSaving: isBusy || outcome?.kind === 'needsPermission',
   });
-  const discardSheet = discardGuard && (
-    <DiscardSheet
-      onConfirm={discardGuard.onDiscard}
-      onCancel={discardGuard.onStay}
-    />
-  );
 
   // In place of the form and not on top of it, so that nothing typed is lost.
   if (outcome?.kind === 'needsPermission') {
     const { step } = outcome;
     return (
-      <>
-        <PermissionPageView
-          step={step}
-          isBusy={isBusy}
-          onContinue={() => requestThenSave(step)}
-          onBack={dismiss}
-        />
-        {discardSheet}
-      </>
+      <PermissionPage
+        step={step}
+        isBusy={isBusy}
+        onContinue={() => requestThenSave(step)}
+      />
     );
   }
 
@@ -85,7 +75,12 @@ export function TripFormScreen({ navigation, route }: RouteProps<'TripForm'>) {
           }}
         />
       )}
-      {discardSheet}
+      {discardGuard && (
+        <DiscardSheet
+          onConfirm={discardGuard.onDiscard}
+          onCancel={discardGuard.onStay}
+        />
+      )}
     </TripFormView>
   );
 }
