@@ -1,4 +1,8 @@
 import type { Page } from 'playwright-core';
+import {
+  DOUBLE_TAP_MS,
+  DOUBLE_TAP_SLOP,
+} from '../../src/components/ui/useDoubleTapGuard';
 import { launchChromium } from './chromium';
 
 const WAIT_MS = 60_000;
@@ -7,6 +11,7 @@ const WAIT_MS = 60_000;
 export class DemoPage {
   /** Console errors, uncaught errors and requests that tried to leave loopback. */
   readonly complaints: string[] = [];
+  private lastClick = { x: Infinity, y: Infinity };
 
   constructor(readonly page: Page) {}
 
@@ -26,7 +31,23 @@ export class DemoPage {
   button = (name: string | RegExp) =>
     this.page.getByRole('button', { name, exact: true });
 
-  press = (name: string | RegExp) => this.button(name).click();
+  /** Pauses before pressing the same spot of the app again, or that would be a double tap. */
+  async press(name: string | RegExp) {
+    const button = this.button(name);
+    await button.scrollIntoViewIfNeeded();
+    const centre = await button.evaluate(element => {
+      if (element.closest('#panel')) return null;
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return { x: x + width / 2, y: y + height / 2 };
+    });
+    if (centre) {
+      const { x, y } = this.lastClick;
+      if (Math.hypot(centre.x - x, centre.y - y) < DOUBLE_TAP_SLOP)
+        await this.page.waitForTimeout(DOUBLE_TAP_MS);
+      this.lastClick = centre;
+    }
+    await button.click();
+  }
 
   type = (label: string, text: string) =>
     this.page.getByLabel(label, { exact: true }).fill(text);
@@ -38,6 +59,18 @@ export class DemoPage {
 
   listed = (title: string) =>
     this.page.getByRole('list', { name: title }).getByRole('listitem');
+
+  async swipeLeft(name: RegExp) {
+    const { x, y } = await this.button(name).evaluate(element => {
+      const { left, top } = element.getBoundingClientRect();
+      return { x: left, y: top + 30 };
+    });
+    const { mouse } = this.page;
+    await mouse.move(x + 300, y);
+    await mouse.down();
+    await mouse.move(x + 100, y, { steps: 12 });
+    await mouse.up();
+  }
 
   async fillForm(search: string, deadline: string, bufferMin: number) {
     await this.press('New trip');

@@ -7,18 +7,29 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { heights } from '../../theme';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface AppPressableProps extends Omit<PressableProps, 'style'> {
   label: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function AppPressable({ label, style, ...rest }: AppPressableProps) {
+export function AppPressable({
+  label,
+  style,
+  onPress,
+  ...rest
+}: AppPressableProps) {
   const isMotionReduced = useReducedMotion();
+  const isToggle = 'aria-checked' in rest || 'aria-expanded' in rest;
+  const acceptsPress = useDoubleTapGuard(label, isToggle);
   return (
     <Pressable
       role="button"
       aria-label={label}
+      onPress={event => {
+        if (acceptsPress(event)) onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.touchTarget,
         style,

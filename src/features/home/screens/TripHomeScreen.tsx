@@ -2,17 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { preferredMapsApp } from '../../../core/mapsApps';
 import type { RunningState, RunningTrip } from '../../../core/model';
-import { SECOND } from '../../../core/time/units';
 import { destinationOf } from '../../../core/trip';
-import { useClock } from '../../../components/clock';
 import { useCommands, useRuntimeState } from '../../../store';
 import { phaseStyles } from '../../../theme';
 import type { RouteProps } from '../../routes';
 import { noticesFor } from '../../shared/notices';
 import { type HomeAction, TripHomeView } from './TripHomeScreen.view';
-
-/** "I'm here" appears where "On my way" was, so a double tap must not end the trip. */
-const DOUBLE_TAP = SECOND;
 
 function useAnnouncedPhase(state: RunningState | undefined) {
   const announced = useRef(state);
@@ -26,7 +21,6 @@ function useAnnouncedPhase(state: RunningState | undefined) {
 
 export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
   const commands = useCommands();
-  const { now } = useClock();
   const trip = useRuntimeState('trip');
   const settings = useRuntimeState('settings');
   const notices = noticesFor({
@@ -55,9 +49,7 @@ export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
     settings: () => navigation.navigate('Settings'),
     openInMaps: () => trip && openInMaps(trip),
     onMyWay: () => commands.markOnMyWay(trip?.id),
-    arrived: () =>
-      Math.abs(now() - (trip?.state === 'onMyWay' ? trip.departedAt : 0)) >=
-        DOUBLE_TAP && commands.markArrived(trip?.id),
+    arrived: () => commands.markArrived(trip?.id),
     requestCancel: () => setTripIdToCancel(trip?.id),
     keepTrip: () => setTripIdToCancel(undefined),
     cancel: () => commands.cancelTrip(tripIdToCancel),
