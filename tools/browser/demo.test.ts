@@ -25,6 +25,16 @@ const seeCardColour = (demo, colour) =>
     `getComputedStyle(document.querySelector('[data-testid=phase-card]')).backgroundColor === '${colour}'`,
   );
 
+/** An open row has slid past the phone's left edge. */
+const seeOnlyRowOpen = (demo, place) =>
+  demo.page.waitForFunction(name => {
+    const edge = document.querySelector('#phone').getBoundingClientRect().left;
+    const open = [...document.querySelectorAll('[aria-label^=Repeat]')].filter(
+      row => row.offsetHeight > 0 && row.getBoundingClientRect().left < edge,
+    );
+    return open.length === 1 && open[0].textContent.includes(name);
+  }, place);
+
 inDemo('a whole trip, from the form to arrival', async demo => {
   await demo.fillForm('airport', '2027-01-06T17:30', 10);
   await demo.see('The leave time needs your location. Save asks for it.');
@@ -92,12 +102,10 @@ inDemo('paste, settings, history and Siri', async demo => {
   await demo.press('Yes, cancel it');
 
   await demo.press('History');
-  const entry = await demo.button(/^Repeat Riverton Airport/).boundingBox();
-  const { mouse } = demo.page;
-  await mouse.move(entry.x + 300, entry.y + 30);
-  await mouse.down();
-  await mouse.move(entry.x + 100, entry.y + 30, { steps: 12 });
-  await mouse.up();
+  for (const place of ['Harbour Dental', 'Riverton Airport']) {
+    await demo.swipeLeft(new RegExp(`^Repeat ${place}`));
+    await seeOnlyRowOpen(demo, place);
+  }
   await demo.button('Delete').first().click();
   await demo.button(/^Repeat Riverton Airport/).waitFor({ state: 'detached' });
   await demo.press(/^Repeat Harbour Dental/);

@@ -1,6 +1,8 @@
-import { useRef } from 'react';
+import { type RefObject, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {
   AppButton,
   AppIcon,
@@ -13,11 +15,14 @@ import { EndedTripSummary, outcomeOf } from '../../shared/EndedTripSummary';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 interface HistoryRowProps {
   trip: EndedTrip;
   deadlineText: string;
   onRepeat(): void;
   onDelete(): void;
+  onSwipeStart(row: SwipeableRef): void;
 }
 
 export function HistoryRow({
@@ -25,7 +30,9 @@ export function HistoryRow({
   deadlineText,
   onRepeat,
   onDelete,
+  onSwipeStart,
 }: HistoryRowProps) {
+  const swipeable = useRef<SwipeableMethods>(null);
   // The release that ends a swipe must not count as a tap.
   const isSwiped = useRef(false);
   const deleteButton = () => (
@@ -39,8 +46,12 @@ export function HistoryRow({
   );
   return (
     <ReanimatedSwipeable
+      ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableOpenStartDrag={() => {
+        isSwiped.current = true;
+        onSwipeStart(swipeable);
+      }}
       onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={deleteButton}
     >

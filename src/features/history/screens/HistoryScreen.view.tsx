@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -11,7 +12,7 @@ import type { EndedTrip, Regional } from '../../../core/model';
 import { appColors, space } from '../../../theme';
 import { useMomentText } from '../../shared/useMomentText';
 import { WriteFailureNotice } from '../../shared/WriteFailureNotice';
-import { HistoryRow } from '../components/HistoryRow';
+import { HistoryRow, type SwipeableRef } from '../components/HistoryRow';
 import { styles } from './HistoryScreen.styles';
 
 interface HistoryViewProps {
@@ -36,6 +37,13 @@ export function HistoryView(props: HistoryViewProps) {
   } = props;
   const moment = useMomentText(regional);
   const paddingBottom = space.md + useSafeAreaInsets().bottom;
+  const openRow = useRef<SwipeableRef>(null);
+
+  function closeOtherRow(row: SwipeableRef) {
+    if (openRow.current !== row) openRow.current?.current?.close();
+    openRow.current = row;
+  }
+
   return (
     <Screen
       header={<ScreenHeader title="History" onBack={onBack} />}
@@ -69,6 +77,7 @@ export function HistoryView(props: HistoryViewProps) {
             deadlineText={moment(item.deadline)}
             onRepeat={() => onRepeat(item.id)}
             onDelete={() => onDelete(item.id)}
+            onSwipeStart={closeOtherRow}
           />
         )}
       />
