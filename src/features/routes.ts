@@ -7,6 +7,7 @@ export type RouteParams = {
   MapsPicker: { failedApp?: MapsApp };
   History: undefined;
   Settings: undefined;
+  Privacy: undefined;
 };
 
 export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<

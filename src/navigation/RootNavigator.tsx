@@ -4,6 +4,7 @@ import { HistoryScreen } from '../features/history/screens/HistoryScreen';
 import { TripHomeScreen } from '../features/home/screens/TripHomeScreen';
 import { MapsPickerScreen } from '../features/maps/screens/MapsPickerScreen';
 import type { RouteParams } from '../features/routes';
+import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { TripFormScreen } from '../features/trip/screens/TripFormScreen';
 
@@ -18,6 +19,7 @@ export function RootNavigator() {
         <Routes.Screen name="MapsPicker" component={MapsPickerScreen} />
         <Routes.Screen name="History" component={HistoryScreen} />
         <Routes.Screen name="Settings" component={SettingsScreen} />
+        <Routes.Screen name="Privacy" component={PrivacyScreen} />
       </Routes.Navigator>
     </NavigationContainer>
   );

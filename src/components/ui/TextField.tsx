@@ -30,6 +30,8 @@ export function TextField({
   icon,
   error,
   children,
+  onFocus,
+  onBlur,
   ...input
 }: TextFieldProps) {
   const field = useRef<ViewInstance>(null);
@@ -54,8 +56,14 @@ export function TextField({
           aria-label={label}
           autoCorrect={false}
           placeholderTextColor={appColors.textSecondary}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
           style={[
             styles.input,
             input.multiline && styles.wrapping,

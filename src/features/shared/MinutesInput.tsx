@@ -6,6 +6,7 @@ export interface MinutesInputState {
   text: string;
   isInvalid: boolean;
   onChange(text: string): void;
+  onBlur?(): void;
 }
 
 const FIELD_ICONS = {
@@ -28,6 +29,7 @@ export function MinutesInput({ field, label, input }: MinutesInputProps) {
       icon={FIELD_ICONS[field]}
       value={input.text}
       onChangeText={input.onChange}
+      onBlur={input.onBlur}
       error={
         input.isInvalid
           ? `Enter whole minutes from ${min} to ${max}`

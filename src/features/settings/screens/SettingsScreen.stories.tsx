@@ -3,10 +3,11 @@ import { doNothing, minutesInput } from '../../../../.storybook/samples';
 import { SettingsView } from './SettingsScreen.view';
 
 const deleteHistory = {
-  isConfirming: false,
-  onConfirmingChange: doNothing,
+  status: 'idle',
+  onPress: doNothing,
   onConfirm: doNothing,
-};
+  onCancel: doNothing,
+} as const;
 
 const meta = {
   title: 'Settings',
@@ -26,6 +27,7 @@ const meta = {
     isWriteFailing: false,
     onRequestPermissions: doNothing,
     onOpenSystemSettings: doNothing,
+    onOpenPrivacy: doNothing,
     onBack: doNothing,
   },
 } satisfies Meta<typeof SettingsView>;
@@ -59,5 +61,14 @@ export const NothingAskedYet: ViewStory = {
   },
 };
 export const ConfirmDelete: ViewStory = {
-  args: { deleteHistory: { ...deleteHistory, isConfirming: true } },
+  args: { deleteHistory: { ...deleteHistory, status: 'confirming' } },
+};
+export const HistoryDeleted: ViewStory = {
+  args: { deleteHistory: { ...deleteHistory, status: 'deleted' } },
+};
+export const DeleteFailed: ViewStory = {
+  args: {
+    deleteHistory: { ...deleteHistory, status: 'failed' },
+    isWriteFailing: true,
+  },
 };

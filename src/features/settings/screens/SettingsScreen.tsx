@@ -1,41 +1,14 @@
-import { useState } from 'react';
-import {
-  areMinutesValid,
-  type MinutesField,
-  parseMinutes,
-} from '../../../core/validation';
 import { useCommands, useRuntimeState } from '../../../store';
 import type { RouteProps } from '../../routes';
-import type { MinutesInputState } from '../../shared/MinutesInput';
 import { useInstalledMapsApps } from '../../shared/useInstalledMapsApps';
+import { useDefaultMinutes } from '../hooks/useDefaultMinutes';
+import { useDeleteHistory } from '../hooks/useDeleteHistory';
 import { SettingsView } from './SettingsScreen.view';
-
-function useDefaultMinutes(
-  field: MinutesField,
-  setting: 'defaultWarningMin' | 'defaultBufferMin',
-): MinutesInputState {
-  const commands = useCommands();
-  const [initialMinutes] = useState(useRuntimeState('settings')[setting]);
-  const [text, setText] = useState(String(initialMinutes));
-  return {
-    text,
-    isInvalid: !areMinutesValid(field, parseMinutes(text)),
-    onChange(typed) {
-      setText(typed);
-      const minutes = parseMinutes(typed);
-      // Typing 150 passes through 15, which must not be what stays.
-      void commands.changeSettings({
-        [setting]: areMinutesValid(field, minutes) ? minutes : initialMinutes,
-      });
-    },
-  };
-}
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
   const commands = useCommands();
   const { preferredMapsApp, alwaysUsePreferred } = useRuntimeState('settings');
   const apps = useInstalledMapsApps();
-  const [isConfirming, setConfirming] = useState(false);
 
   return (
     <SettingsView
@@ -53,17 +26,11 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
           }),
       }}
       permissionStatus={useRuntimeState('permissionStatus')}
-      deleteHistory={{
-        isConfirming,
-        onConfirmingChange: setConfirming,
-        onConfirm() {
-          setConfirming(false);
-          void commands.deleteAllHistory();
-        },
-      }}
+      deleteHistory={useDeleteHistory()}
       isWriteFailing={useRuntimeState('isWriteFailing')}
       onRequestPermissions={commands.requestOpenPermissions}
       onOpenSystemSettings={commands.openSystemSettings}
+      onOpenPrivacy={() => navigation.navigate('Privacy')}
       onBack={navigation.goBack}
     />
   );

@@ -1,7 +1,6 @@
 import {
   AppButton,
   AppText,
-  ConfirmSheet,
   OptionRow,
   Screen,
   ScreenHeader,
@@ -15,6 +14,10 @@ import {
   type MinutesInputState,
 } from '../../shared/MinutesInput';
 import { WriteFailureNotice } from '../../shared/WriteFailureNotice';
+import {
+  DeleteHistory,
+  type DeleteHistoryProps,
+} from '../components/DeleteHistory';
 import { PermissionRows } from '../components/PermissionRows';
 import { styles } from './SettingsScreen.styles';
 
@@ -27,14 +30,11 @@ interface SettingsViewProps {
     onChoose(app: MapsApp | null): void;
   };
   permissionStatus: PermissionStatus | null;
-  deleteHistory: {
-    isConfirming: boolean;
-    onConfirmingChange(isConfirming: boolean): void;
-    onConfirm(): void;
-  };
+  deleteHistory: DeleteHistoryProps;
   isWriteFailing: boolean;
   onRequestPermissions(): void;
   onOpenSystemSettings(): void;
+  onOpenPrivacy(): void;
   onBack(): void;
 }
 
@@ -54,6 +54,7 @@ export function SettingsView(props: SettingsViewProps) {
     isWriteFailing,
     onRequestPermissions,
     onOpenSystemSettings,
+    onOpenPrivacy,
     onBack,
   } = props;
   return (
@@ -107,22 +108,8 @@ export function SettingsView(props: SettingsViewProps) {
           onPress={onOpenSystemSettings}
         />
       </Surface>
-      <AppButton
-        label="Delete all history"
-        icon="trash"
-        variant="destructive"
-        onPress={() => deleteHistory.onConfirmingChange(true)}
-      />
-      {deleteHistory.isConfirming && (
-        <ConfirmSheet
-          title="Delete all history?"
-          message="Every past trip is removed for good. A running trip carries on."
-          confirmLabel="Delete"
-          cancelLabel="Keep history"
-          onConfirm={deleteHistory.onConfirm}
-          onCancel={() => deleteHistory.onConfirmingChange(false)}
-        />
-      )}
+      <AppButton label="Privacy" variant="secondary" onPress={onOpenPrivacy} />
+      <DeleteHistory {...deleteHistory} />
     </Screen>
   );
 }
