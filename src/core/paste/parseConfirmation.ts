@@ -1,41 +1,51 @@
-import { findPlace } from './place/findPlace';
+import { chooseAddress } from './place/chooseAddress';
+import { findAddresses } from './place/findAddresses';
+import { findPlaceName } from './place/findPlaceName';
 import { foldText, rawSpanOf, wordingOf } from './text/foldText';
-import { blankOut, mergeSpans } from './text/spans';
+import { ADDRESS_MASK, maskSpans, withoutOverlaps } from './text/spans';
+import { chooseTime } from './time/chooseTime';
+import { findTimes } from './time/findTimes';
 import type { PasteContext, PasteResult } from './types';
-import { findTime } from './when/findTime';
 
 export const MAX_PASTE_LENGTH = 200_000;
+const MAX_CHOICES = 6;
 
-/** Reads the place and the time out of a copied booking confirmation. */
+const shortlist = <T>(choices: T[]) =>
+  [...new Set(choices)].slice(0, MAX_CHOICES);
+
+/**
+ * Reads the place and the time out of a copied booking confirmation. It finds
+ * every candidate and then chooses: a lone one wins unless it is plainly
+ * something else, a few signs decide between rivals, and a tie stays blank.
+ */
 export function parseConfirmation(
-  text: string,
+  rawText: string,
   context: PasteContext,
 ): PasteResult {
-  if (text.length > MAX_PASTE_LENGTH) {
-    return {
-      rawText: text,
-      address: null,
-      time: null,
-      dayMatched: 'none',
-      searchLine: null,
-      highlights: [],
-      isTooLong: true,
-    };
-  }
+  const isTooLong = rawText.length > MAX_PASTE_LENGTH;
+  const folded = foldText(isTooLong ? '' : rawText);
 
-  const folded = foldText(text);
-  const { address, venue, streets } = findPlace(folded.lower);
-  // "12 May Street" and "5 Sunday Drive" are no dates.
-  const when = findTime(blankOut(folded.lower, streets), context);
-  const used = [address ?? venue ?? [], when?.spans ?? []].flat();
+  const addresses = findAddresses(folded);
+  // Masked, so that "12 May Street" is neither a date nor a place name.
+  const addressSpans = addresses.flatMap(({ spans }) => spans);
+  const text = maskSpans(folded.lower, addressSpans, ADDRESS_MASK);
 
+  const when = chooseTime(findTimes(text, context), context);
+  const where = chooseAddress(text, addresses, when.likeliest);
+  const place = where.chosen ? null : findPlaceName(text);
+
+  const used = [where.chosen?.spans, when.chosen?.spans, place];
   return {
-    rawText: text,
-    address: address && wordingOf(folded, address),
-    time: when?.instant ?? null,
-    dayMatched: when?.day ?? 'none',
-    searchLine: venue && wordingOf(folded, venue),
-    highlights: mergeSpans(used).map(span => rawSpanOf(folded, span)),
-    isTooLong: false,
+    rawText,
+    address: where.chosen?.wording ?? null,
+    time: when.chosen?.instant ?? null,
+    dayMatched: when.chosen?.day ?? 'none',
+    searchLine: place && wordingOf(folded, place),
+    addressChoices: shortlist(where.choices),
+    timeChoices: shortlist(when.choices),
+    highlights: withoutOverlaps(used.flatMap(spans => spans ?? [])).map(span =>
+      rawSpanOf(folded, span),
+    ),
+    isTooLong,
   };
 }

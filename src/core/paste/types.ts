@@ -21,6 +21,10 @@ export interface PasteResult {
   dayMatched: 'today' | 'tomorrow' | 'none';
   /** A place name to search for, only when there is no address. */
   searchLine: string | null;
+  /** Addresses to offer, best first, `address` among them. */
+  addressChoices: string[];
+  /** Times to offer, best first, `time` among them: ahead, within 7 days. */
+  timeChoices: number[];
   /** What was used, as sorted spans of `rawText` that never overlap. */
   highlights: TextSpan[];
   /** Over the length limit, so nothing was parsed. */

@@ -1,48 +1,45 @@
-const entriesOf = (list: string) => list.trim().split(/\s+/);
+import type { TextSpan } from '../types';
 
-/** A set from a list of words with spaces between them. */
-export const wordSet = (list: string): ReadonlySet<string> =>
-  new Set(entriesOf(list));
-
-/** A pattern for any entry of a list. In an entry, `_` stands for a space. */
-export const anyOf = (list: string) =>
-  `(?:${entriesOf(list).join('|').replace(/_/g, ' ')})`;
-
-/** As `anyOf`, for whole words only. */
-export const anyWordOf = (list: string) => `\\b${anyOf(list)}\\b`;
-
-/** A pattern that matches wherever one of the parts does. */
-export const either = (...parts: string[]) => new RegExp(parts.join('|'));
-
-/** Runs a sticky pattern at one offset. */
-export function matchAt(sticky: RegExp, text: string, offset: number) {
-  sticky.lastIndex = offset;
-  return sticky.exec(text);
+export interface TextMatch extends TextSpan {
+  groups: (string | undefined)[];
 }
 
-/** Far more dates, times or numbers than any confirmation holds. */
-export const MOST_MATCHES = 3000;
+/** Bounds the work on a text that is nothing but figures. */
+export const MAX_MATCHES = 3000;
 
-/**
- * Visits the matches of a global pattern, without the copy `matchAll` makes.
- * Returns false if it gave up because there were more than `most`.
- */
-export function forEachMatch(
-  global: RegExp,
-  text: string,
-  visit: (match: RegExpExecArray) => void,
-  most = Infinity,
-): boolean {
-  global.lastIndex = 0;
-  let count = 0;
-  for (let match = global.exec(text); match; match = global.exec(text)) {
-    if (++count > most) {
-      return false;
+export const wordSet = (words: string) => new Set(words.trim().split(/\s+/));
+
+/** A pattern for any phrase of a comma-separated list. */
+export const anyOf = (phrases: string) =>
+  `(?:${phrases.trim().replace(/,\s+/g, '|')})`;
+
+// Three template tags, which build patterns from parts without doubled backslashes.
+type Template = [TemplateStringsArray, ...string[]];
+
+export const regex = (...source: Template) => new RegExp(String.raw(...source));
+
+/** Makes a function that matches at exactly one offset. */
+export function matcher(...source: Template) {
+  const pattern = new RegExp(String.raw(...source), 'y');
+  return (text: string, offset: number) => run(pattern, text, offset);
+}
+
+/** Makes a function that finds every match, up to `MAX_MATCHES`. */
+export function finder(...source: Template) {
+  const pattern = new RegExp(String.raw(...source), 'g');
+  return (text: string) => {
+    const matches: TextMatch[] = [];
+    let match = run(pattern, text, 0);
+    while (match && matches.push(match) < MAX_MATCHES) {
+      match = run(pattern, text, Math.max(match.end, match.start + 1));
     }
-    visit(match);
-  }
-  return true;
+    return matches;
+  };
 }
 
-/** Latin letters, accented ones too, for use inside a character class. */
-export const LETTER = 'a-z\\u00df-\\u00f6\\u00f8-\\u024f\\u0300-\\u036f';
+function run(pattern: RegExp, text: string, offset: number): TextMatch | null {
+  pattern.lastIndex = offset;
+  const match = pattern.exec(text);
+  const end = pattern.lastIndex;
+  return match && { start: match.index, end, groups: match.slice(1) };
+}

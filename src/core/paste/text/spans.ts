@@ -1,38 +1,28 @@
 import type { TextSpan } from '../types';
 
-/** Stands in for text that has been read, so no other rule reads it again. */
-export const BLANK = '\u2588';
+// Patterns write these marks to mean "an address" and "a day".
+export const ADDRESS_MASK = '¤';
+export const DAY_MASK = '§';
 
-export const spanOf = (match: RegExpExecArray): TextSpan => ({
-  start: match.index,
-  end: match.index + match[0].length,
-});
+const inTextOrder = (a: TextSpan, b: TextSpan) =>
+  a.start - b.start || b.end - a.end;
 
-export const byStart = (a: TextSpan, b: TextSpan) => a.start - b.start;
-
-export const textBefore = (text: string, offset: number, length: number) =>
-  text.slice(Math.max(0, offset - length), offset);
-
-export function mergeSpans(spans: TextSpan[]): TextSpan[] {
-  const merged: TextSpan[] = [];
-  for (const { start, end } of [...spans].sort(byStart)) {
-    const last = merged[merged.length - 1];
-    if (last && start <= last.end) {
-      last.end = Math.max(last.end, end);
-    } else {
-      merged.push({ start, end });
+/** In text order. Of two that overlap, the earlier stays, or else the longer. */
+export function withoutOverlaps<T extends TextSpan>(spans: T[]): T[] {
+  const kept: T[] = [];
+  for (const span of [...spans].sort(inTextOrder)) {
+    if (span.start >= (kept[kept.length - 1]?.end ?? 0)) {
+      kept.push(span);
     }
   }
-  return merged;
+  return kept;
 }
 
-/** Overwrites sorted spans that don't overlap, and keeps every offset. */
-export function blankOut(text: string, spans: TextSpan[]): string {
-  const pieces: string[] = [];
-  let copied = 0;
+/** Overwrites sorted spans, so that nothing is read twice and offsets hold. */
+export function maskSpans(text: string, spans: TextSpan[], mask: string) {
+  let masked = '';
   for (const { start, end } of spans) {
-    pieces.push(text.slice(copied, start), BLANK.repeat(end - start));
-    copied = end;
+    masked += text.slice(masked.length, start) + mask.repeat(end - start);
   }
-  return pieces.join('') + text.slice(copied);
+  return masked + text.slice(masked.length);
 }
