@@ -19,6 +19,11 @@ test.each([
   ['Tomorrow at 2:30 PM. Please arrive by 2:15 PM.', ['09 14:15', '09 14:30']],
   ['Tomorrow at 2:30 PM, so be here by 2:15.', ['09 14:15', '09 14:30']],
   ['Please arrive by 2:15 PM. The scan is tomorrow at 2:30 PM.', ['09 14:15', '09 14:30']],
+  ['Booking date 9 June\nBooking time 18:45', ['09 18:45']],
+  ['Booking received: June 9 at 2pm', ['09 14:00']],
+  ['Sun Valley Vets: see you tomorrow at 2pm', ['09 14:00']],
+  ['Your table at Ember tonight\nWe expect you at 19:45', ['08 19:45']],
+  ['Please be at 4 Ivy Ln by 9am tomorrow', ['09 09:00']],
   ['When: June 9, 2pm\nRaffle drawn June 10, 5pm', ['09 14:00', '10 17:00']],
   ['June 9 At: 5:00 PM Until: 6:00 PM', ['09 17:00', '09 18:00']],
   ['June 9, 1:15 PM-2:00 PM (UTC-06:00) Central Time', ['09 13:15']],
@@ -39,9 +44,10 @@ test.each([
   ['The day after tomorrow at 3pm', ['10 15:00']],
   ['The bus goes at 3pm', ['08 15:00', '09 15:00']],
   ['Yesterday 18:04\nSee you tomorrow at 3pm', ['08 15:00', '09 15:00']],
-  ['Tomorrow at 3pm ET', ['09 14:00']],
-  ['June 9, 3:00 PM (UTC-05:00) Eastern Time', ['09 14:00']],
+  ['Tomorrow at 3pm ET', ['09 14:00', '09 15:00']],
+  ['June 9, 3:00 PM (UTC-05:00) Eastern Time', ['09 14:00', '09 15:00']],
   ['Your request for tomorrow at 3pm was declined', ['09 15:00']],
+  ['We are unable to accept your booking for tomorrow at 3pm', ['09 15:00']],
   ['June 20 at 3pm', []],
   ['Today at 8am', []],
 ])('%j leaves the time blank, and offers %j', (text, times) => {
@@ -55,6 +61,7 @@ test.each([
   ['Come to 4 Ivy Ln: use the side gate', ['4 Ivy Ln']],
   ['4 Ivy Ln\n(behind the bank)\nElgin, IL 60120', ['4 Ivy Ln, Elgin, IL 60120']],
   ['https://maps.apple.com/?address=4%20Ivy%20Ln,%20Elgin&t=m', ['4 Ivy Ln, Elgin']],
+  ['4 Ivy St. Park behind it.', ['4 Ivy St']],
   ['260 W 900 N, Provo, UT 84604', ['260 W 900 N, Provo, UT 84604']],
   ['700 N. I-35, Ste. 4, Waco, TX', ['700 N. I-35, Ste. 4, Waco, TX']],
   ['We are at 4 Ivy Ln.\n\n4 Ivy Lane, Elgin', ['4 Ivy Lane, Elgin']],
@@ -67,6 +74,7 @@ test.each([
 });
 
 test.each([
+  ['Name: Sam\nAddress: 9 Oak St\n\nVenue: Elm Park', ['9 Oak St']],
   ['Our shops: 4 Ivy Ln and 9 Oak St', ['4 Ivy Ln', '9 Oak St']],
   ['Tomorrow at 3pm\n\nYour details\nAddress: 9 Oak St', ['9 Oak St']],
 ])('%j leaves the address blank, and offers %j', (text, addressChoices) => {

@@ -119,6 +119,7 @@ describe('the line for place search', () => {
     ['Meet at Heathrow Terminal 5 tomorrow', 'Heathrow Terminal 5'],
     ['📍 Gateway Arch\n⏰ today 4pm', 'Gateway Arch'],
     ['Your session at Bluestem Reiki is tomorrow.', 'Bluestem Reiki'],
+    ['Hello, this is Sam from Elm Dental!', 'Elm Dental'],
     ['Venue: Hare and Hounds', 'Hare and Hounds'],
     ['Praxis, Gartenweg 4, 50667 Köln', 'Gartenweg 4, 50667 Köln'],
     ['See you at Riverside Clinic, Sam!', 'Riverside Clinic'],

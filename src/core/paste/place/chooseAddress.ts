@@ -14,6 +14,8 @@ const OWN_LABEL = anyOf(`${READER} address, (?:bill|billed|ship|deliver) to`);
 const NAME_LINES = String.raw`\s*(?:[^\n:]+\n){0,2}[^\n:]*$`;
 const UNDER_OWN_LABEL = regex`\b${OWN_LABEL}[:\n]${NAME_LINES}`;
 const UNDER_OWN_DETAILS = regex`(?:^|\n)${READER} (?:details|info\w*):?\n+(?:.+\n){0,3}(?:address:\s?)?$`;
+const UNDER_OWN_NAME = /(?:^|\n)name:.*\n(?:(?:phone|email):.*\n)*address: $/;
+const OWN_HEADINGS = [UNDER_OWN_LABEL, UNDER_OWN_DETAILS, UNDER_OWN_NAME];
 const UNDER_PLACE_LABEL = regex`${PLACE_LABEL}${NAME_LINES}`;
 const SOMEWHERE_ELSE = regex`©|\b${anyOf(`
   ${OWN_LABEL}, moved from, used to be, (?:not|don't) (?:go|come) to,
@@ -34,7 +36,7 @@ export function chooseAddress(
   const isWithTime = (span: TextSpan) =>
     time !== null && sentences.inOneSentence(text, span, time);
   const isReaders = (span: TextSpan) =>
-    UNDER_OWN_LABEL.test(above(span)) || UNDER_OWN_DETAILS.test(above(span));
+    OWN_HEADINGS.some(cue => cue.test(above(span)));
   const isInFooter = (span: TextSpan) =>
     COMPANY_FOOTER.test(above(span)) && text.includes('unsubscribe');
 

@@ -19,9 +19,9 @@ const MAX_ADDRESSES = 100;
 const UNIT = anyOf(`
   suite, ste, unit, apt, apartment, flat, floor, level, room, building, bldg`);
 const NUMBERED_THING = anyOf(String.raw`
-  ${UNIT}, order, code, ref, terminal, gate, party of, table for, copyright,
+  ${UNIT}, box, order, code, ref, terminal, gate, party of, table for, copyright,
   ${MONTH}, ${MONTH} \d\d?,?(?= 20\d\d)`);
-const findHouseNumbers = finder`\b(?=\d)(?<![$£€#/+]|\w-|\d[:.,]|© |\b${NUMBERED_THING} )\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?)? `;
+const findHouseNumbers = finder`\b(?=[1-9])(?<![$£€#/+]|\w-|\d[:.,]|© |\b${NUMBERED_THING} )\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?)? `;
 const unitAt = matcher`\.?,?\s(?:(?:${UNIT}\.? #?|# ?)(?:[a-z]?-?\d[\w-]{0,6}|[a-z])|\d\d?[a-z]{2} floor)\b`;
 const remarkAt = matcher`,?\s\([^()\n]{1,60}\),?(?=\s)`;
 const findMapQueries = finder`(?:=|/place/)\d+[a-z]?(?:\+|%20)(?<=\bmaps\b\S{1,200})[^&/\s>)]{5,200}`;

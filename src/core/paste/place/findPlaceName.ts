@@ -14,10 +14,10 @@ const PLACE = anyOf(`
 export const PLACE_LABEL = String.raw`(?:\b${PLACE} ?:|(?:^|\n)${PLACE}(?:\n| -)|📍)`;
 const findLabels = finder`(?:${PLACE_LABEL}|(?:^|\n)address:)\s*`;
 const findAts = finder`(?:\bat| @) (?=[^\d\s])`;
-const findLineStarts = finder`^\s*|\n+|[.!,] `;
+const findPhraseStarts = finder`^\s*|\n+|[.!,] |\b(?:in|from|to|with) `;
 const BOOKING = regex`\b${anyOf(`
   appointment, appt, booking, booked, reservation, reserved, confirmed, session,
-  table, class, visit, meet, meeting, see you, pick ?up, today, tomorrow`)}\b`;
+  table, class, visit, meet, meeting, see you, pick ?up, today, tomorrow, [ap]m`)}\b`;
 
 // The name goes to Maps, so it stops before a person, a phone number or a code.
 const TITLE = String.raw`(?:dr|doctor|mrs?|ms|miss|prof)\b`;
@@ -55,7 +55,7 @@ function nameAt(text: string, start: number, isLabelled: boolean) {
   return end - start > MAX_LENGTH ? [] : [{ start, end, isPlace }];
 }
 
-/** A labelled place, or one after "at", or else the first line that names one. */
+/** A labelled place, or one after "at", or else the first phrase that names one. */
 export function findPlaceName(text: string): TextSpan | null {
   const namesAfter = (find: typeof findLabels) =>
     find(text)
@@ -66,7 +66,7 @@ export function findPlaceName(text: string): TextSpan | null {
   return (
     namesAfter(findLabels).find(name => text[name.end] !== ':') ??
     namesAfter(findAts).find(name => name.isPlace || isBookedAt(name)) ??
-    namesAfter(findLineStarts).find(name => name.isPlace && !goesOn(name)) ??
+    namesAfter(findPhraseStarts).find(name => name.isPlace && !goesOn(name)) ??
     null
   );
 }

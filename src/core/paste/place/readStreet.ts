@@ -14,8 +14,8 @@ const ROUTE = anyOf(`
   ih?, us, fm, [cs]r`);
 /** "S. IH-35", "US Highway 278" */
 const routeAt = matcher`(?:${COMPASS}\.? )?${ROUTE}[ -]\d{1,4}(?: ${COMPASS})?\b(?![:.]\d)`;
-/** "E 400 S" */
-const gridStreetAt = matcher`${COMPASS}\.? \d{1,5} ${COMPASS}\b`;
+/** "E 400 S", "A Street" */
+const gridStreetAt = matcher`${COMPASS}\.? \d{1,5} ${COMPASS}\b|a st(?:reet)?\b`;
 const LEADING_TYPE = /^(?:avenue|ave|boulevard|rue|via|calle|camino|paseo)$/;
 const ONE_WORD_STREET = /^(?:[a-z]{4,}gate|(?:broad|kings|queens)way|strand)$/;
 /** "9 June", or the 4 of "Store 4 12 High St". */
@@ -23,6 +23,7 @@ const DATE_OR_NUMBER = regex`^(?:${MONTH}|\d+)$`;
 
 export const isStreetType = (word = '') =>
   STREET_TYPES.has(word) || EVERYDAY_STREET_TYPES.has(word);
+const goesOn = (word = '') => isStreetType(word) || COMPASS_POINTS.has(word);
 
 /** The index of the street's last word, or -1 if nothing marks it as a street. */
 function lastStreetWord(words: string[]): number {
@@ -31,11 +32,6 @@ function lastStreetWord(words: string[]): number {
   let last = indexIn(STREET_TYPES);
   last = last > 0 ? last : indexIn(EVERYDAY_STREET_TYPES);
   if (last > 0 && !words.slice(0, last).includes('and')) {
-    const goesOn = (word = '') =>
-      isStreetType(word) || COMPASS_POINTS.has(word);
-    while (goesOn(words[last + 1])) {
-      last++;
-    }
     return last;
   }
   const first = COMPASS_POINTS.has(words[0] ?? '') ? 1 : 0;
@@ -55,7 +51,11 @@ export function readStreet(text: string, from: number) {
   const [first = '', second] = words;
   const isFigure = DATE_OR_NUMBER.test(first) && !isStreetType(second);
   const isCount = first === 'of' || COUNTED_THINGS.has(first);
-  const last = lastStreetWord(words);
+  let last = lastStreetWord(words);
+  // "Orchard Hill Drive West", but not "Main St. Park behind it".
+  while (last > 0 && goesOn(words[last + 1]) && text[ends[last] ?? 0] === ' ') {
+    last++;
+  }
   const end = ends[Math.max(0, last)];
   return end && !isFigure && !isCount ? { end, needsTown: last < 0 } : null;
 }

@@ -1,5 +1,5 @@
-import { matcher, regex } from '../text/patterns';
-import { MONTH, REGION, WEEKDAY } from '../text/vocabulary';
+import { matcher, regex, type TextMatch } from '../text/patterns';
+import { MONTH, STATE_NAMES, WEEKDAY } from '../text/vocabulary';
 import { readName } from './readName';
 
 const MAX_TOWN_WORDS = 6;
@@ -12,12 +12,13 @@ const ZIP = String.raw`\d{5}(?:-?\d{4})?|\d{4}(?![ -]\d{3})`;
 
 const separatorAt = matcher`${SEPARATOR}`;
 const phraseEndAt = matcher`${PHRASE_END}`;
-const postcodeAt = matcher`${SEPARATOR}(?:${REGION}${SEPARATOR}(?:${ZIP}|${CANADIAN})|${BRITISH})\b`;
-// It has to end the phrase, since "in", "or" and "on" are regions too.
-const regionAt = matcher`,? ${REGION}${PHRASE_END}`;
+const britishAt = matcher`${SEPARATOR}${BRITISH}\b`;
+const stateAndCodeAt = matcher`${SEPARATOR}([a-z]+)${SEPARATOR}(?:${ZIP}|${CANADIAN})\b`;
+// It has to end the phrase, since "in", "or" and "on" are states too.
+const stateAt = matcher`,? ([a-z]+)${PHRASE_END}`;
 const NO_TOWN = regex`\d|^(?:${MONTH}|${WEEKDAY}|the|and|dr|mrs?|ms)$`;
 
-/** Where the town after an offset ends, if a region or a postcode proves it. */
+/** Where the town after an offset ends, if a state or a postcode proves it. */
 export function provenTownEnd(text: string, from: number): number | undefined {
   // Up to three parts, such as a district, a town and a county. Last word first.
   const ends: number[] = [];
@@ -27,10 +28,14 @@ export function provenTownEnd(text: string, from: number): number | undefined {
       ends.unshift(...readName(text, separator.end).ends.reverse());
     }
   }
-  const proof =
-    [from, ...ends].map(end => postcodeAt(text, end)).find(Boolean) ??
-    ends.map(end => regionAt(text, end)).find(Boolean);
-  return proof?.end;
+  const isProof = (match: TextMatch | null) =>
+    match?.groups.every(state => STATE_NAMES.has(state ?? ''));
+  return [
+    ...[from, ...ends].map(
+      at => britishAt(text, at) ?? stateAndCodeAt(text, at),
+    ),
+    ...ends.map(at => stateAt(text, at)),
+  ].find(isProof)?.end;
 }
 
 /** As `provenTownEnd`, for a short name that merely ends the phrase. */

@@ -58,13 +58,14 @@ export const VENUE_TYPES = wordSet(`
   gym club rink mall plaza square pier garage motors depot courthouse community
   village memorial street road avenue`);
 
-export const REGION = anyOf(`
-  a[klrz], c[aot], d[ce], fl, ga, hi, i[adln], k[sy], la, m[adeinost],
-  n[cdehjmvy], o[hkr], p[ar], ri, s[cd], t[nx], ut, v[at], w[aivy], ab, bc, mb,
-  n[blst], on, pe, qc, sk, nsw, vic, qld, tas, act, sa, alabama, alaska,
-  arizona, arkansas, california, colorado, connecticut, delaware, florida,
-  georgia, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana,
-  maine, maryland, massachusetts, michigan, minnesota, mississippi, missouri,
-  montana, nebraska, nevada, new (?:hampshire|jersey|mexico|york), carolina,
-  dakota, ohio, oklahoma, oregon, pennsylvania, rhode island, tennessee, texas,
-  utah, vermont, virginia, washington, wisconsin, wyoming, ontario`);
+/** States and provinces. A name of two words is known by its last. */
+export const STATE_NAMES = wordSet(`
+  ak al ar az ca co ct dc de fl ga hi ia id il in ks ky la ma md me mi mn mo ms
+  mt nc nd ne nh nj nm nv ny oh ok or pa pr ri sc sd tn tx ut va vt wa wi wv wy
+  ab bc mb nb nl ns nt on pe qc sk nsw vic qld tas act sa alabama alaska arizona
+  arkansas california carolina colorado connecticut dakota delaware florida
+  georgia hampshire hawaii idaho illinois indiana iowa island jersey kansas
+  kentucky louisiana maine maryland massachusetts mexico michigan minnesota
+  mississippi missouri montana nebraska nevada ohio oklahoma ontario oregon
+  pennsylvania tennessee texas utah vermont virginia washington wisconsin
+  wyoming york`);

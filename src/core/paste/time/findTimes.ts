@@ -57,14 +57,13 @@ export function findTimes(source: string, context: PasteContext) {
       timeZone,
     );
 
+  const roles = phrases.map(phrase => roleOf(text, phrase, isOff));
   // "Please arrive by 2:15" is on the day of the booking before it, or the first.
-  let bookingDays =
-    phrases.find(
-      each => each.days[0] && roleOf(text, each, isOff) !== 'excluded',
-    )?.days ?? stated;
-  return phrases.flatMap((phrase): TimeCandidate[] => {
+  const first = phrases.find((p, i) => p.days[0] && roles[i] !== 'excluded');
+  let bookingDays = first?.days ?? stated;
+  return phrases.flatMap((phrase, index): TimeCandidate[] => {
     const { start, end, clock } = phrase;
-    const role = roleOf(text, phrase, isOff);
+    const role = roles[index] ?? 'bare';
     const hasOwnDay = phrase.days.length > 0;
     if (role === 'excluded' && !hasOwnDay) {
       return [];
@@ -84,7 +83,12 @@ export function findTimes(source: string, context: PasteContext) {
     );
     const zone = clock.zone ?? textZone;
     const shift = zone ? shiftFrom(zone, readings[0]?.[0] ?? now, timeZone) : 0;
-    const instants = readings.flat().map(instant => instant + (shift ?? 0));
+    // Also as written, since senders often have the wrong zone set.
+    const written = readings.flat();
+    const instants = [
+      ...(shift ? written.map(t => t + shift) : []),
+      ...written,
+    ];
     // Daylight saving skips one hour and repeats another.
     const isLocal = shift === 0 && readings[0]?.length === 1;
     const hasDay = day.isSure && (hasOwnDay || role !== 'bare');

@@ -1,4 +1,4 @@
-import { regex } from '../text/patterns';
+import { anyOf, regex } from '../text/patterns';
 import { inOneSentence, leadOf, textBetween } from '../text/sentences';
 import type { TextSpan } from '../types';
 import type { ClockMention } from './findClocks';
@@ -16,10 +16,22 @@ export interface TimePhrase extends TextSpan {
 const MAX_STATED_DAYS = 6;
 
 const MARKS = String.raw`[^a-z\d.!?¤]*`;
-const TOUCHING = regex`^(?!\n{3})(?:\.(?=,| on | §| $))?${MARKS}(?:(?:at|on|or|from|between|by|for|around|starts?|starting|time)\b${MARKS}){0,3}$`;
-/** Says that the day is the booking's, unlike "call us today". */
-const STATES_THE_DAY =
-  /(?:^|\n|: |\b(?:is|are|for|see you|appointment|reservation)(?: on)? )\W*$/;
+const FILLER = anyOf(`
+  at, on, or, from, between, by, for, around, starts?, starting, (?:[a-z]+ )?time`);
+const TOUCHING = regex`^(?!\n{3})(?:\.(?=,| on | §| $))?${MARKS}(?:${FILLER}\b${MARKS}){0,3}$`;
+const STATES_THE_DAY = regex`(?::|\b${anyOf(`
+  is, are, for, see you,
+  (?:appointment|reservation|your (?:table|booking|visit))[^,]*`)}(?: on)?) [^\w\n]*$`;
+
+/** Whether the day is said to be the booking's, unlike "call us today". */
+function isStated(text: string, day: DayMention): boolean {
+  const lead = leadOf(text, day);
+  // A day may head a line, but not as in "Sun Valley" or "Today's special".
+  const asHeading = day.kind === 'weekday' ? /^,? §/ : /^(?!'| (?!is )[a-z])/;
+  return /^\W*$|\n$/.test(lead)
+    ? asHeading.test(text.slice(day.end, day.end + 4))
+    : STATES_THE_DAY.test(lead);
+}
 
 /** Gives each clock its days. `stated` are the booking's, but beside no clock. */
 export function pairWithDays(
@@ -55,7 +67,7 @@ export function pairWithDays(
       owner.end = Math.max(owner.end, day.end);
     } else if (beside[0] && !isAside(text, day)) {
       beside.forEach(phrase => phrase.nearby.push(day));
-    } else if (STATES_THE_DAY.test(leadOf(text, day)) && !isAside(text, day)) {
+    } else if (isStated(text, day) && !isAside(text, day)) {
       stated.push(day);
     }
   }

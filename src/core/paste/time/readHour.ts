@@ -3,7 +3,7 @@ import { type ClockMention, NOON } from './findClocks';
 const HALF_AFTER_CLOCK =
   /^[ §]+(?:in the (?:morning|afternoon|evening)|at night)/;
 const EVENING_OUT =
-  /\b(?:dinner|supper|drinks|concert|gig|flight|party(?! of)|(?<!good )(?:evening|night))\b/;
+  /\b(?:dinner|supper|drinks|concert|gig|flight|party(?! of))\b/;
 /** As likely at 9 in the evening as at 9 in the morning, but seldom later. */
 const EARLY_EVENING_OUT = /\b(?:table|reservation|party|show|film|movie)\b/;
 

@@ -7,16 +7,19 @@ export type TimeRole = 'excluded' | 'arrival' | 'labelled' | 'plain' | 'bare';
 
 // A cue counts only where it touches its time. A masked day (§) may come between.
 const LINK = '(?: (?:on|at|is|are|from|date|time)|,? §+)*';
-const MOVED = anyOf('moved, changed, rescheduled, postponed, pushed back');
+const MOVED = anyOf(`
+  mov(?:ed|ing), changed, rescheduled, rearranged, postponed, pushed, delayed,
+  brought forward, switched, shifted, updated(?= from)`);
 const CANCELLED = anyOf('cancell?ed, declined, rejected, denied, called off');
 
 const STAMP = anyOf(`
   sent, received, delivered, read, posted, printed, placed, ordered, paid,
-  charged, issued, created, generated, submitted, made, dob, birth,
+  issued, created, generated, submitted, made, dob, birth, last visit,
   (?:order|purchase|invoice|payment) (?:date|time)`);
 const CUT_OFF = anyOf(`
-  until, till?, through, up to, before, after, no later than, deadline, cut-?off,
-  (?<!(?:come|stop|swing|drop|pop|ready|up|collect) )by, expir(?:es?|y),
+  until, till?, through, thru, up to, before, after, no later than, deadline, cut-?off,
+  (?<!(?:come|stop|swing|drop|pop|ready|(?:pick|collect)[a-z ]{0,20}) )by,
+  expir(?:es?|y), charged,
   last (?:day|chance) to [a-z]+, (?:payment|balance|deposit) (?:is )?due`);
 const END_OR_HOURS = anyOf(String.raw`
   ends?, finish(?:es)?, returns?, check[- ]?out, lands, arrives, duration, allow,
@@ -24,10 +27,10 @@ const END_OR_HOURS = anyOf(String.raw`
   (?:tickets|prices) from`);
 const REPLACED = anyOf(`
   (?:previous|original|old)(?:ly)?(?: [a-z]+)?(?: for)?, was, instead of, not,
-  was (?:scheduled|booked) for, (?<!if you )can(?:'t|not) (?:do|make),
+  (?<!if you )can(?:'t|not) (?:do|make),
   (?:need|have) to move your, missed (?:you|your [a-z]+)`);
 const ARRIVE = anyOf(`
-  arrive, arrival, be here, be there, get here, get there, check[- ]?in, report`);
+  arrive, arrival, (?:be|get) t?here, be(?= at ¤+ by), check[- ]?in, report`);
 const LABEL = anyOf(`
   when, time, date, starts?, begins, appointment, appt, reservation, booking,
   slot, pick[- ]?up, collection`);
@@ -36,22 +39,28 @@ const FOREIGN = anyOf(`
   avant, jusqu'au, à, um, bis, vor, las, hasta, alle, ore, entro, om, às, até, kl`);
 
 export const MOVED_FROM = regex`\b${MOVED}\b(?:(?! to ).){0,30} from${LINK}:? $`;
+// Not from the line above: "Deposit paid" may well head the booking.
+const STAMPED = regex`\b${STAMP}${LINK}(?::\s?|,? )[§, ]*$`;
 const ASIDE_LEADS = [
-  // Not from the line above: "Deposit paid" may well head the booking.
-  regex`\b${STAMP}${LINK}(?::\s?|,? )[§, ]*$`,
+  STAMPED,
   regex`\b(?:${CUT_OFF}|${END_OR_HOURS}|${REPLACED})${LINK}[:\s(-]+[§, ]*$`,
   regex`(?:^|\s)${FOREIGN}\.? $|[\u0370-\u1dff\u3040-\ud7af]`,
   MOVED_FROM,
 ];
 const MAIL_DATE = /(?:^|\n)(?:from|subject):.*\n(?:.+\n){0,3}date: [§, ]*$/;
-const ASIDE_TRAIL = regex`^ (?:daily|every)\b|^[^,]{0,45}\b(?:has been|is|was) (?:${MOVED}|no longer|not available|unavailable|now (?:on |at )?[\d§])`;
-const ARRIVE_BY = regex`\b${ARRIVE}(?: (?:at|to) [a-z ]{3,25})?(?: (?:by|at|before|no later than|time|is|§+))*[:\s(]+$`;
+const ASIDE_TRAIL = regex`^ (?:daily|every|is the deadline)\b|^[^,]{0,45}\b(?:has been|is|was) (?:${MOVED}|no longer|not available|unavailable|now (?:on |at )?[\d§])`;
+const ARRIVE_BY = regex`\b${ARRIVE}(?: (?:at|to) [a-z¤ ]{3,50}| \d+ min\w* early,?)?(?: (?:by|at|before|no later than|time|is|§+))*[:\s(]+$`;
 const LABELLED = regex`\b${LABEL}(?: ?:\s?|\n| - )$|(?:⏰|📅|🗓) ?$`;
 const NEW_TIME = regex`\b(?:new|rebooked|${MOVED} (?:to|for))\b`;
 
-const findCancelling = finder`\b(?:(?:been|was|is|have|has|'ve)(?: now| successfully)? ${CANCELLED}|(?:had|we have|we need) to cancel|cancellation confirm)`;
+const findCancelling = finder`\b${anyOf(`
+  (?:been|was|is|have|has|'ve|we|you)(?: now| successfully)? ${CANCELLED},
+  (?:unable to|cannot|can't|could not) (?:confirm|accommodate|accept) your,
+  (?:had|we have|we need) to cancel, was not approved,
+  cancellation(?: confirm|: your| of your)`)}`;
 const CANCELLED_HEADING = regex`(?:^|\n|: )(?:[a-z]+ ){0,2}${CANCELLED}(?: event)?(?:$|[\n:!.]| -)`;
-const CONDITION = /\b(?:if|when|unless|once|any|should)\b|\b(?:that|which) $/;
+const CONDITION =
+  /\b(?:if|when|where|unless|once|any|should)\b|\b(?:that|which) $/;
 
 /** Whether the text says that the booking is off, and not just what if it were. */
 export const isCalledOff = (text: string) =>
@@ -62,8 +71,7 @@ export const isCalledOff = (text: string) =>
 export function isAside(text: string, span: TextSpan): boolean {
   const lead = leadOf(text, span);
   const isMailDate = MAIL_DATE.test(textBefore(text, span));
-  const isClosed = /^\W+closed/.test(text.slice(span.end, span.end + 9));
-  return isMailDate || isClosed || ASIDE_LEADS.some(cue => cue.test(lead));
+  return isMailDate || ASIDE_LEADS.some(cue => cue.test(lead));
 }
 
 export function roleOf(
@@ -81,6 +89,10 @@ export function roleOf(
   if (follows(ARRIVE_BY)) {
     return 'arrival';
   }
+  // Nothing is stamped tomorrow, so that is the booking's own day.
+  if (follows(STAMPED) && days.some(day => Math.min(...day.readings) === 1)) {
+    return 'plain';
+  }
   const isWeekly = days[0] && days.every(({ kind }) => kind === 'weekday');
   const isOpeningHours = isWeekly && clock.isRange;
   if (isOpeningHours || isAside(text, phrase) || isAside(text, clock)) {
@@ -89,5 +101,6 @@ export function roleOf(
   if (follows(LABELLED)) {
     return 'labelled';
   }
-  return follows(/(?:\b(?:at|is|for)|@) $/) ? 'plain' : 'bare';
+  const isHeaded = follows(/:\s$/) && !clock.isRange;
+  return isHeaded || follows(/(?:\b(?:at|is|for)|@) $/) ? 'plain' : 'bare';
 }
