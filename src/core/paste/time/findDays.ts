@@ -24,13 +24,15 @@ const YEAR = String.raw`(?:(?:\.?,? |[-/]?)((?:19|20)\d\d|(?<!, )[23]\d)${NO_CLO
 // A wrapped line may split "9 June", but "Guests: 2" above "June 9" is no date.
 const GAP = String.raw`(?: of |[ /-]?|\n(?![a-z.]+ \d\d?\b))`;
 const PART = '(?: (?:morning|afternoon|evening|night))';
+/** "Sun Valley", "sat nav" */
+const NO_WEEKDAY = String.raw`s(?:un|at)(?!${PART}| (?:at|from|the|to|${MONTH})\b) [a-z]`;
 
 const findDayMonth = finder`${START}${ORDINAL}${GAP}(${MONTH})(?![a-z])${YEAR}`;
 const findMonthDay = finder`\b(${MONTH})(?:\.?\s?|-| the )${ORDINAL}${NO_CLOCK}${YEAR}`;
 const findYearFirst = finder`\b(20\d\d)[-/.](\d\d?)[-/.](\d\d?)(?:t(?=\d)|\b)`;
 const findFigures = finder`${START}(?!24/7[^/])(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d)|(?<=/\d\d?))${NO_CLOCK}`;
 const findRelative = finder`\b(?:today|tonight|this${PART}|(yesterday)|(tomorrow|tmrw?|tmw)${PART}?)\b`;
-const findWeekdays = finder`\b(${WEEKDAY})\b(?:${PART}|(?<!day)\.)?`;
+const findWeekdays = finder`\b(?!${NO_WEEKDAY})(${WEEKDAY})\b(?:${PART}|(?<!day)\.)?`;
 const findDaysOfMonth = finder`\bthe (\d\d?)(?:st|nd|rd|th)\b(?! (?!at |from )[a-z])`;
 const findLater = finder`\b(?:(day after tomorrow)|next week|(?:weeks?|days) (?:from )?(?:today|tomorrow))`;
 
