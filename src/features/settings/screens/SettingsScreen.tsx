@@ -1,3 +1,4 @@
+import { preferredMapsApp } from '../../../core/mapsApps';
 import { useCommands, useRuntimeState } from '../../../store';
 import type { RouteProps } from '../../routes';
 import { useInstalledMapsApps } from '../../shared/useInstalledMapsApps';
@@ -7,7 +8,7 @@ import { SettingsView } from './SettingsScreen.view';
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
   const commands = useCommands();
-  const { preferredMapsApp, alwaysUsePreferred } = useRuntimeState('settings');
+  const settings = useRuntimeState('settings');
   const apps = useInstalledMapsApps();
 
   return (
@@ -16,14 +17,8 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
       buffer={useDefaultMinutes('bufferMin', 'defaultBufferMin')}
       maps={{
         apps,
-        selected:
-          apps.find(app => alwaysUsePreferred && app === preferredMapsApp) ??
-          null,
-        onChoose: app =>
-          commands.changeSettings({
-            preferredMapsApp: app,
-            alwaysUsePreferred: app !== null,
-          }),
+        selected: preferredMapsApp(settings, apps),
+        onChoose: commands.preferMapsApp,
       }}
       permissionStatus={useRuntimeState('permissionStatus')}
       deleteHistory={useDeleteHistory()}
