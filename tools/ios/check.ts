@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildReleaseBundle, bundleProblems } from './bundle';
+import { colorProblems } from './colors';
 import { nullabilityProblems, readNullabilitySources } from './nullability';
 import { settingProblems } from './settings';
 import { generateBridgeSources, shimProblems } from './shim';
@@ -32,6 +33,7 @@ try {
     'Values that Swift takes from React Native',
     nullabilityProblems(readNullabilitySources(root)),
   );
+  report("The widget's colours", colorProblems(root));
   const bundle = buildReleaseBundle(root, outDir);
   const megabytes = (bundle.bytecodeBytes / 1e6).toFixed(2);
   report(`Release bundle: ${megabytes} MB of bytecode`, bundleProblems(bundle));

@@ -26,6 +26,7 @@ const appInfo = (fonts: string[]): Values => ({
   // Otherwise App Store Connect asks at every upload.
   ITSAppUsesNonExemptEncryption: false,
   LSApplicationQueriesSchemes: ['comgooglemaps', 'waze', 'osmandmaps'],
+  NSAlarmKitUsageDescription: isSentence,
   // Only for Metro, in a debug build.
   NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
   NSLocationAlwaysAndWhenInUseUsageDescription: isSentence,
@@ -64,6 +65,13 @@ const targetSettings = (bundleId: string) => ({
   TARGETED_DEVICE_FAMILY: undefined,
 });
 
+const APP_SETTINGS = {
+  ...targetSettings('$(APP_BUNDLE_ID)'),
+  // Before iOS 26 there is no AlarmKit, and an app that requires it does not launch.
+  OTHER_LDFLAGS: (flags: unknown) =>
+    [flags].flat().join(' ').includes('-weak_framework AlarmKit'),
+};
+
 function iconProblems(root: string) {
   const png = readFileSync(
     join(root, 'ios/LeaveTime/Images.xcassets/AppIcon.appiconset/AppIcon.png'),
@@ -93,11 +101,7 @@ export function settingProblems(root: string) {
       }),
     ]),
     ...configurationsOf(app).flatMap(each => [
-      ...differences(
-        'App',
-        each.props.buildSettings,
-        targetSettings('$(APP_BUNDLE_ID)'),
-      ),
+      ...differences('App', each.props.buildSettings, APP_SETTINGS),
       ...differences('App Info.plist', each.getInfoPlist(), appInfo(fonts)),
       ...differences('Entitlements', each.getEntitlements(), APP_ENTITLEMENTS),
     ]),

@@ -10,7 +10,11 @@ import { listFiles } from './sourceFiles';
 import { openXcodeProject } from './xcodeProject';
 
 const PORTABLE = 'ios/Portable/Sources/Portable';
-const PORTABLE_IN_WIDGET = ['EpochTime.swift', 'TripActivityState.swift'];
+const PORTABLE_IN_WIDGET = [
+  'ActivityCard.swift',
+  'EpochTime.swift',
+  'TripActivityState.swift',
+];
 const PLUG_INS_FOLDER = 13;
 
 /** A file's folder decides its target. */

@@ -9,6 +9,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundleProblems } from '../bundle';
+import { colorProblems } from '../colors';
 import { nullabilityProblems, readNullabilitySources } from '../nullability';
 import { settingProblems } from '../settings';
 import {
@@ -32,10 +33,12 @@ describe('the Xcode project', () => {
   const PROJECT = 'LeaveTime.xcodeproj/project.pbxproj';
   const INFO = 'LeaveTime/Info.plist';
   const ENTITLEMENTS = 'LeaveTime/LeaveTime.entitlements';
+  const STYLE = 'TripWidget/PhaseStyle.swift';
   const ICON = 'LeaveTime/Images.xcassets/AppIcon.appiconset/AppIcon.png';
   const problems = () => [
     ...targetProblems(scratch),
     ...settingProblems(scratch),
+    ...colorProblems(scratch),
   ];
   const listEntry = (comment: string) =>
     new RegExp(`\\w+ /\\* ${comment} \\*/,`);
@@ -64,9 +67,9 @@ describe('the Xcode project', () => {
   });
 
   test('fails on a listed file that is gone', () => {
-    rmSync(join(scratch, 'ios/TripWidget/TripBanner.swift'));
+    rmSync(join(scratch, 'ios/TripWidget/LockScreenView.swift'));
     expect(problems()).toEqual([
-      'Widget sources should not have ios/TripWidget/TripBanner.swift',
+      'Widget sources should not have ios/TripWidget/LockScreenView.swift',
     ]);
   });
 
@@ -110,6 +113,11 @@ describe('the Xcode project', () => {
     ['UIAppFonts', INFO, 'Std-Bold', 'Std-Black'],
     ['NSAppTransportSecurity', INFO, 'LocalNetworking', 'ArbitraryLoads'],
     ['NSExtension', 'TripWidget/Info.plist', 'widgetkit', 'share'],
+    ['NSAlarmKitUsageDescription', INFO, 'NSAlarmKit', 'Other'],
+    ['OTHER_LDFLAGS', PROJECT, '-weak_framework', '-framework'],
+    ['backgroundColor for leave is #DC2627', STYLE, 'DC2626', 'DC2627'],
+    ['textColor for getReady is #000000', STYLE, '1A1A1A', '000000'],
+    ['backgroundColor for relax is missing', STYLE, 'rgb(0x15803D)', '.green'],
     ['alpha channel', ICON, /(IHDR.{9})./s, '$1\u0006'],
   ])('fails with "%s" on a break in %s', (message, file, from, to) => {
     const path = join(scratch, 'ios', file);
@@ -141,6 +149,7 @@ describe('the shim', () => {
     ['lacks (void)added', 'protocol', '@end', '- (void)added;\n@end'],
     ['never calls emitOnVoiceRequest', 'shim', 'emitOnVoiceRequest', 'self'],
     ['expose describePoint:lng:promise:', 'swift', 'Point:lng:', 'Point:lon:'],
+    ['expose endBackgroundTask:', 'swift', '@objc(endBackgroundTask:)', ''],
     ['expose readRegional', 'swift', '@objc(readRegional)', ''],
     ['codegenConfig does not map', 'providers', 'LTPhoneModule', 'Other'],
     ['Codegen wrote no', 'protocol', '@protocol NativePhoneSpec', ''],

@@ -1,7 +1,7 @@
 import type { VoiceReply } from '../../ports';
 import { voice } from '../voice';
 import { fireNativeEvent, native, settle } from './nativeBoundary';
-import { voiceReplies, voiceRequests, wire } from './wire';
+import { buttonRequest, voiceReplies, voiceRequests, wire } from './wire';
 
 jest.mock('../specs/NativePhone', () => require('./nativeBoundary'));
 
@@ -39,6 +39,15 @@ test('requests made before serving are answered, in the form Swift uses', async 
   expect(answers().map(([, reply]) => reply)).toEqual(
     Object.values(wire.voiceReplies),
   );
+});
+
+test("an alert's button names its trip, in the form Swift uses", async () => {
+  const answer = jest.fn().mockResolvedValue(voiceReplies.done);
+  voice.serve(answer);
+  siriAsks('button', wire.buttonRequests.onMyWay);
+  await settle();
+  expect(answer.mock.calls).toEqual([[buttonRequest]]);
+  expect(answers()).toEqual([['button', voiceReplies.done]]);
 });
 
 test('a reply waits for its answer and holds up no other', async () => {

@@ -9,9 +9,13 @@ const leave: ActivityState = {
   phase: 'leave',
   destinationName: 'Airport',
   targetAt: 1800000900000,
+  readyAt: 1800000000000,
   leaveAt: 1800000900000,
+  deadline: 1800003600000,
   etaAt: null,
   lateMin: null,
+  bufferMin: 10,
+  isEstimate: false,
   next: null,
 };
 
@@ -20,21 +24,21 @@ export const activityStates = {
     ...leave,
     phase: 'relax',
     destinationName: 'Café "Zürich"',
-    targetAt: 1800000000000,
-    next: { at: 1800000000000, phase: 'getReady', targetAt: leave.leaveAt },
+    next: { at: leave.leaveAt, phase: 'leave' },
   },
   getReady: {
     ...leave,
     phase: 'getReady',
-    next: { at: leave.leaveAt, phase: 'leave', targetAt: leave.leaveAt },
+    next: { at: leave.leaveAt, phase: 'leave' },
   },
   leave,
   onMyWay: {
     ...leave,
     phase: 'onMyWay',
-    targetAt: 1800003000500,
-    etaAt: 1800003000500,
+    targetAt: 1800003360000,
+    etaAt: 1800003360000,
     lateMin: 6,
+    next: { at: 1800001620000, phase: 'onMyWay' },
   },
 } satisfies Record<ActivityState['phase'], ActivityState>;
 
@@ -48,6 +52,11 @@ export const voiceRequests = {
   onMyWay: { kind: 'onMyWay' },
   cancel: { kind: 'cancel' },
 } satisfies Record<VoiceRequest['kind'], VoiceRequest>;
+
+export const buttonRequest: VoiceRequest = {
+  kind: 'onMyWay',
+  tripId: 'trip-1',
+};
 
 export const voiceReplies = {
   done: { kind: 'done', speech: 'Leave at 17:32.' },
