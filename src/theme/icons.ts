@@ -18,6 +18,7 @@ import { faPaste } from '@fortawesome/free-solid-svg-icons/faPaste';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPersonRunning } from '@fortawesome/free-solid-svg-icons/faPersonRunning';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
@@ -50,6 +51,7 @@ export const icons = {
   settings: faGear,
   check: faCheck,
   trash: faTrash,
+  undo: faRotateLeft,
 };
 
 export type IconName = keyof typeof icons;
