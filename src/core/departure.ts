@@ -11,6 +11,7 @@ import {
   TRAIL_STEP,
 } from './thresholds';
 import type { Running } from './tracking';
+import { hasNoSignal } from './traffic';
 import { metresToGo } from './trip';
 
 /** One wild fix can fake one leg, but not two in the same direction. */
@@ -66,6 +67,10 @@ export function isDriving(trail: readonly Fix[]): boolean {
     )
   );
 }
+
+/** With no Maps to ask, a parked car that pulls away after "Leave now" is taken to be leaving. */
+export const isAnsweringAlert = ({ trip, tracking }: Running) =>
+  trip.state === 'leave' && tracking.wasParked && hasNoSignal(tracking.failure);
 
 export const isFurtherAlong = (before: Drive, after: Drive) =>
   after.driveSec < before.driveSec &&

@@ -1,31 +1,57 @@
 import { driveFrom, originOf } from './drive';
 import { metresBetween } from './geo';
 import type { Drive } from './model';
-import { DISTANCE_EXPONENT, FIRST_KM_SEC, MOVE_M } from './thresholds';
+import {
+  DISTANCE_EXPONENT,
+  FIRST_KM_SEC,
+  MOVE_M,
+  SLOWEST_ROADS,
+} from './thresholds';
 import type { TrafficQuestion } from './traffic';
 
 const usualDriveSec = (distanceM: number) =>
   FIRST_KM_SEC * (distanceM / 1000) ** DISTANCE_EXPONENT;
 
+/** Going further out adds the time that it took. Coming back takes off its share. */
+function outwardSecAfter(
+  outwardSec: number,
+  [usualBefore, usualNow]: [number, number],
+  movingSec: number,
+) {
+  if (usualNow <= 0) return 0;
+  return usualNow < usualBefore
+    ? (outwardSec * usualNow) / usualBefore
+    : outwardSec + movingSec;
+}
+
 /**
  * With no answer from Maps, distance still counts. It always starts from the
  * last real drive, so nothing is added twice. Null leaves the drive as it is.
  */
-export function estimateDrive({
-  known,
-  origin,
-  isOriginGuessed,
-  destination,
-  isOnTheWay,
-}: TrafficQuestion): Drive | null {
+export function estimateDrive(
+  { known, origin, isOriginGuessed, destination, isOnTheWay }: TrafficQuestion,
+  movingSec = 0,
+): Drive | null {
   if (!known) return null;
+  const knownM = metresBetween(originOf(known), destination);
+  const distanceM = metresBetween(origin, destination);
   const real = known.estimatedFrom ?? {
     driveSec: known.driveSec,
-    distanceM: metresBetween(originOf(known), destination),
+    distanceM: knownM,
+    outwardSec: 0,
   };
-  const distanceM = metresBetween(origin, destination);
+  const addedBy = (metres: number) =>
+    usualDriveSec(metres) - usualDriveSec(real.distanceM);
+  const usualSec = addedBy(distanceM);
+  const outwardSec = outwardSecAfter(
+    real.outwardSec,
+    [addedBy(knownM), usualSec],
+    isOnTheWay ? 0 : movingSec,
+  );
+  // The way back is likely to be as slow as the way out has proved.
   const estimate =
-    real.driveSec + usualDriveSec(distanceM) - usualDriveSec(real.distanceM);
+    real.driveSec +
+    Math.max(usualSec, Math.min(outwardSec, usualSec * SLOWEST_ROADS));
   // Before setting off a guess buys no time. After, a fast road must not reach zero with miles to go.
   const shareLeft =
     isOnTheWay && distanceM < real.distanceM ? distanceM / real.distanceM : 1;
@@ -39,7 +65,7 @@ export function estimateDrive({
   return isNews
     ? {
         ...driveFrom(origin, driveSec, 'estimate', known.trafficComputedAt),
-        estimatedFrom: real,
+        estimatedFrom: { ...real, outwardSec },
       }
     : null;
 }

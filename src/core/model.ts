@@ -63,7 +63,12 @@ export interface Drive {
   /** Only for an origin that the user picked. */
   originName: string | null;
   /** Only for an estimate: the last real drive, and its straight-line distance. */
-  estimatedFrom: { driveSec: number; distanceM: number } | null;
+  estimatedFrom: {
+    driveSec: number;
+    distanceM: number;
+    /** The driving that it took to get this much further out. */
+    outwardSec: number;
+  } | null;
 }
 
 interface TripBasics {

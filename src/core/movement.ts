@@ -1,11 +1,29 @@
-import { isAboutToLeave, isClosingIn, trailWith } from './departure';
-import { isJump, isRecent, servesAsOrigin } from './fixes';
+import {
+  isAboutToLeave,
+  isAnsweringAlert,
+  isClosingIn,
+  isDriving,
+  trailWith,
+} from './departure';
+import { isJump, isRecent, metresMoved, servesAsOrigin } from './fixes';
 import type { Fix } from './model';
 import { noticeDeparture } from './onTheWay';
 import { proximityAt, withVisit } from './proximity';
-import { staysWith } from './stays';
-import type { Running } from './tracking';
+import { secondsMoving, staysWith } from './stays';
+import { DEPARTURE_M } from './thresholds';
+import { type Running, withTracking } from './tracking';
 import { metresToGo } from './trip';
+
+function withDepartureChecked(running: Running, fix: Fix, now: number) {
+  const { trip, tracking } = running;
+  if (isClosingIn(trip, tracking.trail)) return noticeDeparture(running, now);
+  if (!isDriving(tracking.trail)) return running;
+  if (isAnsweringAlert(running)) return noticeDeparture(running, now);
+  // Only Maps can say whether a road that leads away is the way there.
+  return metresMoved(tracking.askedFrom, fix) >= DEPARTURE_M
+    ? withTracking(running, { isTriggered: true })
+    : running;
+}
 
 /** What one fix tells about a running trip. The trip stays the same object unless there is news. */
 export function withFix(
@@ -40,13 +58,12 @@ export function withFix(
       trail,
       stays,
       progressAt: isNearer ? fix.at : tracking.progressAt,
+      movingSec: tracking.movingSec + secondsMoving(from, to),
       isTriggered:
         tracking.isTriggered || (isOrigin && tracking.failure === 'noPosition'),
     },
   };
-  const hasSetOff =
-    trail !== tracking.trail &&
-    isAboutToLeave(trip, now) &&
-    isClosingIn(trip, trail);
-  return hasSetOff ? noticeDeparture(moved, now) : moved;
+  return trail !== tracking.trail && isAboutToLeave(trip, now)
+    ? withDepartureChecked(moved, fix, now)
+    : moved;
 }

@@ -7,7 +7,7 @@ import {
 import { etaLeavingAt } from './eta';
 import type { AlertTimes, RunningTrip, TripOnTheWay } from './model';
 import { phaseAt } from './phases';
-import { bestOrigin, type Running } from './tracking';
+import { atPhaseStart, type Running } from './tracking';
 
 /** Setting off a second time changes neither the start nor the ETA. */
 const setOff = (
@@ -60,9 +60,8 @@ function backToPhases(
   return {
     trip: { ...rest, ...alerts, state: phaseAt(alerts, now), leaveShiftMin: 0 },
     tracking: {
-      ...tracking,
+      ...atPhaseStart(tracking, now),
       trail: [],
-      phaseOrigin: bestOrigin(tracking),
       isRecalculating: false,
       isTriggered: true,
     },

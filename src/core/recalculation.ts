@@ -75,7 +75,7 @@ export function withTrafficReport(
     isRecalculating: false,
     failure,
   });
-  const result = answer ?? estimateDrive(question);
+  const result = answer ?? estimateDrive(question, tracking.movingSec);
   if (!result) return ended;
 
   const current = driveOf(trip);
@@ -92,6 +92,7 @@ export function withTrafficReport(
     tracking: {
       ...ended.tracking,
       surprise,
+      movingSec: 0,
       isTriggered: tracking.isTriggered || surprise !== null,
       progressAt: hasAdvanced ? now : tracking.progressAt,
     },

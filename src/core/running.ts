@@ -9,7 +9,7 @@ import { withCurrentPhase } from './phases';
 import { withoutWildFix, withTrafficReport } from './recalculation';
 import type { PlannerState } from './state';
 import {
-  bestOrigin,
+  atPhaseStart,
   type Running,
   trackingFor,
   withTracking,
@@ -28,11 +28,10 @@ const withoutStalledDeparture = (running: Running, now: number) =>
 
 function withPhase(running: Running, now: number): Running {
   if (running.trip.state === 'onMyWay') return running;
-  const { tracking } = running;
   const trip = withCurrentPhase(running.trip, now);
   return trip === running.trip
     ? running
-    : { trip, tracking: { ...tracking, phaseOrigin: bestOrigin(tracking) } };
+    : { trip, tracking: atPhaseStart(running.tracking, now) };
 }
 
 const withReminder = (running: Running, now: number): Running =>

@@ -108,13 +108,7 @@ export function savedTrip(
     edited && goesTo(edited.trip, save.plan.destination) ? edited : null;
 
   const isAttended = save.isSpoken || state.isForeground;
-  const planned = plannedTrip(
-    save,
-    edited && edited.trip,
-
-    isAttended,
-    now,
-  );
+  const planned = plannedTrip(save, edited && edited.trip, isAttended, now);
   const trip =
     kept?.trip.state === 'onMyWay'
       ? stillOnTheWay(planned, kept.trip, save, now)

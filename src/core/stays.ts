@@ -1,6 +1,7 @@
 import { isAccurate, isJump, metresMoved } from './fixes';
 import type { Fix, Proximity } from './model';
-import { OVERDUE_AFTER, STANDSTILL_RADIUS_M } from './thresholds';
+import { OVERDUE_AFTER, STANDSTILL, STANDSTILL_RADIUS_M } from './thresholds';
+import { SECOND } from './time/units';
 
 export interface Stay {
   firstFix: Fix;
@@ -39,3 +40,12 @@ export function staysWith(
     standing: isStanding ? standing : begun,
   };
 }
+
+/** From one spot to the next. A red light counts, and an errand does not. */
+export function secondsMoving(from: Stay | null, to: Stay | null): number {
+  const time = from && to ? to.firstFix.at - from.firstFix.at : 0;
+  return time > 0 && time <= STANDSTILL ? time / SECOND : 0;
+}
+
+export const isParked = ({ standing }: Stays, now: number) =>
+  standing !== null && now - standing.firstFix.at >= STANDSTILL;

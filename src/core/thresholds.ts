@@ -49,6 +49,8 @@ export const SURPRISE_HOLD = 45 * SECOND;
 /** A drive takes about 4.7 min × km^0.7 in a straight line, since longer ones use faster roads. */
 export const FIRST_KM_SEC = 282;
 export const DISTANCE_EXPONENT = 0.7;
+/** A way out that took over twice that long had errands in it. */
+export const SLOWEST_ROADS = 2;
 
 // Position
 

@@ -1,7 +1,7 @@
 import { type Origin, originOf } from './drive';
 import { metresMoved } from './fixes';
 import type { Fix, GeoPoint, RunningTrip } from './model';
-import { NO_STAYS, type Stays } from './stays';
+import { isParked, NO_STAYS, type Stays } from './stays';
 import type { Surprise } from './surprise';
 import type { RecalculationFailure } from './traffic';
 
@@ -12,8 +12,12 @@ export interface Tracking {
   stays: Stays;
   /** When the phone last got nearer, or further along the route. */
   progressAt: number;
+  /** How long the phone has been on the move since the last result or estimate. */
+  movingSec: number;
   /** Where the phone was when the phase began. */
   phaseOrigin: GeoPoint;
+  /** Whether it had been standing there. */
+  wasParked: boolean;
   /** Where the last attempt was made from. Moves are measured from here. */
   askedFrom: Origin;
   lastAttemptAt: number | null;
@@ -41,7 +45,9 @@ export const trackingFor = (
   trail: [],
   stays: NO_STAYS,
   progressAt: lastAttemptAt ?? 0,
+  movingSec: 0,
   phaseOrigin: originOf(trip),
+  wasParked: false,
   askedFrom: originOf(trip),
   lastAttemptAt,
   isRecalculating: false,
@@ -64,3 +70,9 @@ export const bestOrigin = ({ fix, askedFrom }: Tracking): Origin =>
   fix && metresMoved(askedFrom, fix) > 0
     ? { lat: fix.lat, lng: fix.lng }
     : askedFrom;
+
+export const atPhaseStart = (tracking: Tracking, now: number): Tracking => ({
+  ...tracking,
+  phaseOrigin: bestOrigin(tracking),
+  wasParked: isParked(tracking.stays, now),
+});

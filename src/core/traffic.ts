@@ -38,6 +38,9 @@ export interface TrafficResult {
   failure: RecalculationFailure | null;
 }
 
+export const hasNoSignal = (failure: RecalculationFailure | null) =>
+  failure === 'offline' || failure === 'timeout';
+
 export const isPossibleDrive = (driveSec: number) =>
   driveSec >= 0 && driveSec * SECOND <= LONGEST_DRIVE;
 
@@ -71,8 +74,7 @@ export const needsLiveTraffic = (
   { answers, failure }: TrafficReport,
   now: number,
 ) =>
-  failure !== 'offline' &&
-  failure !== 'timeout' &&
+  !hasNoSignal(failure) &&
   trafficThatCounts(question, answers.expected, now).includes('live');
 
 /** The missing answer may have been the slower one, so half of them buys time only by a move. */

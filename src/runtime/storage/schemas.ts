@@ -21,6 +21,7 @@ const minutes = (field: MinutesField) =>
     v.check(value => areMinutesValid(field, value)),
   );
 const wholeNumber = v.pipe(v.number(), v.integer());
+const amount = v.pipe(v.number(), v.minValue(0));
 const driveSec = v.pipe(wholeNumber, v.minValue(0));
 
 const tripBasics = {
@@ -47,7 +48,7 @@ const runningBasics = {
   originLng: degrees(180),
   originName: v.nullable(v.string()),
   estimatedFrom: v.nullable(
-    v.object({ driveSec, distanceM: v.pipe(v.number(), v.minValue(0)) }),
+    v.object({ driveSec, distanceM: amount, outwardSec: amount }),
   ),
   readyAlertAt: optionalInstant,
   leaveAlertAt: optionalInstant,
