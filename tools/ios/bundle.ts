@@ -1,8 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { dirname, join, relative } from 'node:path';
 import { failedChecks } from './problems';
 import { runReactNative } from './reactNativeCli';
+
+export const RELEASE_BUNDLE = 'build/release/main.jsbundle';
 
 const MAX_BYTECODE_BYTES = 3_300_000;
 const REAL_PHONE = 'src/api/iphone/index.ts';
@@ -15,13 +17,11 @@ export interface ReleaseBundle {
   bytecodeBytes: number;
 }
 
-export function buildReleaseBundle(
-  root: string,
-  outDir: string,
-): ReleaseBundle {
-  const script = join(outDir, 'main.jsbundle');
+export function buildReleaseBundle(root: string): ReleaseBundle {
+  const script = join(root, RELEASE_BUNDLE);
   const sourceMap = `${script}.map`;
-  const bytecode = join(outDir, 'main.hbc');
+  const bytecode = `${script}.hbc`;
+  mkdirSync(dirname(script), { recursive: true });
   // Unminified, as in Xcode's build phase: Hermes does that itself.
   runReactNative(root, [
     'bundle',

@@ -34,7 +34,7 @@ try {
     nullabilityProblems(readNullabilitySources(root)),
   );
   report("The widget's colours", colorProblems(root));
-  const bundle = buildReleaseBundle(root, outDir);
+  const bundle = buildReleaseBundle(root);
   const megabytes = (bundle.bytecodeBytes / 1e6).toFixed(2);
   report(`Release bundle: ${megabytes} MB of bytecode`, bundleProblems(bundle));
 } finally {
