@@ -16,16 +16,21 @@ import { metresToGo } from './trip';
 
 /** One wild fix can fake one leg, but not two in the same direction. */
 const LEGS_NEEDED = 2;
+/** Where fixes are few, a stop may lie between the legs that count. */
+const LEGS_KEPT = LEGS_NEEDED + 1;
 const WALKING_PACE = DEPARTURE_M / DEPARTURE_WINDOW;
 
 /** The good fixes of the last minutes, and older ones where fixes are few. The same array if this adds nothing. */
 export function trailWith(trail: readonly Fix[], fix: Fix): readonly Fix[] {
+  if (!isAccurate(fix)) return trail;
   const last = trail[trail.length - 1];
-  if (!isAccurate(fix) || (last && Math.abs(fix.at - last.at) < TRAIL_STEP))
-    return trail;
+  if (last && Math.abs(fix.at - last.at) < TRAIL_STEP) {
+    // Of two fixes that cannot both be right, the later has the last word.
+    return isJump(last, fix) ? [...trail.slice(0, -1), fix] : trail;
+  }
   const kept = trail.filter(
     ({ at }, index) =>
-      fix.at - at <= DEPARTURE_WINDOW || index >= trail.length - LEGS_NEEDED,
+      fix.at - at <= DEPARTURE_WINDOW || index >= trail.length - LEGS_KEPT,
   );
   return [...kept, fix];
 }
