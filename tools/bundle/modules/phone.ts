@@ -66,11 +66,11 @@ function notificationMethods(app: AppProcess) {
       ),
     removeAlerts: ids =>
       app.call(() => ids.forEach(id => notifications.remove(id))),
-    listAlerts: () =>
-      app.call(() => [
-        ...list(notifications.pending, true),
-        ...list(notifications.delivered, false),
-      ]),
+    // Two reads, as in NotificationScheduler.swift.
+    listAlerts: async () => [
+      ...(await app.call(() => list(notifications.pending, true))),
+      ...(await app.call(() => list(notifications.delivered, false))),
+    ],
   } satisfies Partial<Spec>;
 }
 
