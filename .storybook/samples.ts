@@ -67,5 +67,5 @@ export const pastTrip = (
   );
 };
 
-export const onTheWay = (trip: RunningTrip) =>
-  markOnMyWay({ trip, tracking: trackingFor(trip, NOW) }, NOW).trip;
+export const onTheWay = (trip: RunningTrip, departedAt = NOW) =>
+  markOnMyWay({ trip, tracking: trackingFor(trip, NOW) }, departedAt).trip;

@@ -32,16 +32,16 @@ describe.each([120, 250])('a second tap after %i ms', gap => {
     expect(app.look).toMatchObject({ state: 'relax', leaveAlertAt: 60 });
   });
 
-  test('on "On my way" does not arrive, and a later one does', async () => {
+  test('on "On my way" misses "I\'m here", and a later one does not', async () => {
     const app = await filledForm();
     await app.press('Save');
     await tap(app, control('On my way'), SPOT);
     await wait(gap);
     await tap(app, control("I'm here"), SAME_SPOT);
-    expect(app.look.state).toBe('onMyWay');
+    expectNoText('End this trip as arrived?');
     await wait(400);
     await tap(app, control("I'm here"), SAME_SPOT);
-    expectText(/^Arrived/);
+    expectText('End this trip as arrived?');
   });
 
   test("on History's Delete misses the row that moves up", async () => {

@@ -24,9 +24,23 @@ export const minutesToSpare = (goal: Goal, etaAt: number) =>
 export const minutesLateFor = (goal: Goal, etaAt: number) =>
   Math.max(0, -minutesToSpare(goal, etaAt));
 
+const etaIfOnTheWay = (trip: RunningTrip, now: number) =>
+  trip.state === 'onMyWay' ? currentEta(trip, now) : null;
+
 /** Null where there is no verdict: before the leave phase, and on the way with no ETA. */
 export function minutesLate(trip: RunningTrip, now: number): number | null {
   if (trip.state === 'leave') return minutesPast(trip.leaveAt, now);
-  const etaAt = trip.state === 'onMyWay' ? currentEta(trip, now) : null;
+  const etaAt = etaIfOnTheWay(trip, now);
   return etaAt === null ? null : minutesLateFor(trip, etaAt);
+}
+
+/**
+ * The arrival to show beside `minutesLate`, and null with it: the ETA, or in the leave
+ * phase where leaving now would end. Each is rounded as its lateness is, so the two add up.
+ */
+export function shownArrival(trip: RunningTrip, now: number): number | null {
+  if (trip.state === 'leave')
+    return Math.floor(etaLeavingAt(trip, now) / MINUTE) * MINUTE;
+  const etaAt = etaIfOnTheWay(trip, now);
+  return etaAt === null ? null : shownEta(etaAt);
 }

@@ -45,3 +45,7 @@ export const shownDriveMinutes = (trip: RunningTrip) =>
 export const leaveShiftMinutes = (before: RunningTrip, after: RunningTrip) =>
   Math.floor(steadyLeaveAt(after) / MINUTE) -
   Math.floor(steadyLeaveAt(before) / MINUTE);
+
+/** The latest move, or 0 while the leave time shown has not made it. */
+export const shownShiftMinutes = (trip: TripInPhase) =>
+  shownTimes(trip).leaveAt === steadyLeaveAt(trip) ? trip.leaveShiftMin : 0;

@@ -10,7 +10,8 @@ export function outcomeOf({ state, outcomeMinutesEarly: early }: EndedTrip): {
 } {
   if (state === 'cancelled') return { text: 'Cancelled', variant: 'neutral' };
   if (state === 'expired') return { text: 'Expired', variant: 'warning' };
-  if (!early) return { text: 'Arrived on time', variant: 'success' };
+  if (early === null) return { text: 'Arrived', variant: 'info' };
+  if (early === 0) return { text: 'Arrived on time', variant: 'success' };
   return early > 0
     ? { text: `Arrived ${minutesText(early)} early`, variant: 'success' }
     : { text: `Arrived ${minutesText(-early)} late`, variant: 'error' };

@@ -17,24 +17,21 @@ const CIRCLE = {
 };
 
 interface CountdownRingProps {
-  span: { from: number; to: number };
+  /** Null leaves the ring empty. */
+  span: { from: number; to: number } | null;
   color: string;
   children: ReactNode;
 }
 
 /** Drains through the span, a point of its length at a time. */
-export function CountdownRing({
-  span: { from, to },
-  color,
-  children,
-}: CountdownRingProps) {
+export function CountdownRing({ span, color, children }: CountdownRingProps) {
   const size =
     SIZE * Math.min(useFontScale(), textVariants.countdown.maxScale ?? 1);
-  const length = useClockSelector(now =>
-    now >= to
-      ? 0
-      : Math.ceil(ROUND * Math.min(1, (to - now) / Math.max(1, to - from))),
-  );
+  const length = useClockSelector(now => {
+    if (!span || now >= span.to) return 0;
+    const shareLeft = (span.to - now) / Math.max(1, span.to - span.from);
+    return Math.ceil(ROUND * Math.min(1, shareLeft));
+  });
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.fromTheTop}>

@@ -5,21 +5,20 @@ import type { StorageStatus } from '../../../runtime/runtimeStore';
 import { appColors } from '../../../theme';
 import { EndedTripSummary } from '../../shared/EndedTripSummary';
 import { useMomentText } from '../../shared/useMomentText';
+import type { HomeAction } from '../homeActions';
 
 interface NoTripProps {
   storageStatus: StorageStatus;
   lastTrip: EndedTrip | undefined;
   regional: Regional;
-  onNewTrip(): void;
-  onRetry(): void;
+  onAction(action: HomeAction): void;
 }
 
 export function NoTrip({
   storageStatus,
   lastTrip,
   regional,
-  onNewTrip,
-  onRetry,
+  onAction,
 }: NoTripProps) {
   const moment = useMomentText(regional);
   switch (storageStatus) {
@@ -34,7 +33,7 @@ export function NoTrip({
           title="Can't read your trips"
           description="Nothing has been changed, and alerts already set will still fire."
         >
-          <AppButton label="Try again" onPress={onRetry} />
+          <AppButton label="Try again" onPress={() => onAction('retry')} />
         </EmptyView>
       );
     case 'fromNewerVersion':
@@ -57,6 +56,12 @@ export function NoTrip({
                 trip={lastTrip}
                 deadlineText={moment(lastTrip.deadline)}
               />
+              <AppButton
+                label="Repeat"
+                icon="repeat"
+                variant="secondary"
+                onPress={() => onAction('repeat')}
+              />
             </Surface>
           )}
           <EmptyView
@@ -64,7 +69,11 @@ export function NoTrip({
             title="When must I leave?"
             description="Say where and by when, and hear when to go."
           >
-            <AppButton label="New trip" icon="plus" onPress={onNewTrip} />
+            <AppButton
+              label="New trip"
+              icon="plus"
+              onPress={() => onAction('newTrip')}
+            />
           </EmptyView>
         </>
       );

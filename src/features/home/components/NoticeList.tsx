@@ -19,10 +19,14 @@ export function NoticeList({
       <Banner
         key={id}
         {...notice}
-        action={{
-          label: NOTICE_ACTION_LABELS[action],
-          onPress: () => onAction(action),
-        }}
+        action={
+          action
+            ? {
+                label: NOTICE_ACTION_LABELS[action],
+                onPress: () => onAction(action),
+              }
+            : undefined
+        }
       />
     );
   });

@@ -4,24 +4,22 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { AppIcon, AppText } from '../../../components/ui';
-import { shownEta } from '../../../core/eta';
-import { phaseSpan } from '../../../core/phases';
-import { clockText } from '../../../core/time/wording';
-import { FADE_MS, phaseStyles, space } from '../../../theme';
-import { CountdownRing } from './CountdownRing';
+import { FADE_MS, space } from '../../../theme';
+import type { TrafficState } from '../../shared/trafficNotes';
+import { cardStyleOf } from '../cardStyle';
+import { PhaseRing } from './PhaseRing';
 import { PhaseStatus } from './PhaseStatus';
-import { CountdownLabel, RingLabel } from './RingLabel';
-import { StaleNote, type TrafficProps } from './StaleNote';
+import { StaleNote } from './StaleNote';
 
 /** How far the details card rides up over this one. */
 export const OVERLAP = 20;
 
-export function PhaseCard({ trip, failure, regional }: TrafficProps) {
-  const { background, foreground, label, icon } = phaseStyles[trip.state];
+export function PhaseCard(traffic: TrafficState) {
+  const { trip, regional } = traffic;
+  const { background, foreground, label, icon } = cardStyleOf(trip);
   const animatedStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(background, { duration: FADE_MS }),
   }));
-  const span = phaseSpan(trip);
 
   return (
     <Animated.View testID="phase-card" style={[styles.card, animatedStyle]}>
@@ -37,38 +35,11 @@ export function PhaseCard({ trip, failure, regional }: TrafficProps) {
         </AppText>
       </View>
 
-      <CountdownRing span={span} color={foreground}>
-        {trip.state === 'relax' && (
-          <CountdownLabel
-            to={span.to}
-            caption="until you get ready"
-            color={foreground}
-          />
-        )}
-        {trip.state === 'getReady' && (
-          <CountdownLabel
-            to={span.to}
-            caption="until you leave"
-            color={foreground}
-          />
-        )}
-        {trip.state === 'leave' && (
-          <AppText variant="countdown" color={foreground} isCentred>
-            {'Leave\nnow'}
-          </AppText>
-        )}
-        {trip.state === 'onMyWay' && (
-          <RingLabel
-            value={clockText(shownEta(trip.etaAt), regional)}
-            caption="expected arrival"
-            color={foreground}
-          />
-        )}
-      </CountdownRing>
+      <PhaseRing trip={trip} regional={regional} color={foreground} />
 
       <View style={styles.group}>
         <PhaseStatus trip={trip} regional={regional} color={foreground} />
-        <StaleNote trip={trip} failure={failure} regional={regional} />
+        <StaleNote {...traffic} />
       </View>
     </Animated.View>
   );

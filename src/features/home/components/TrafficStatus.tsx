@@ -5,8 +5,10 @@ import { minutesText } from '../../../core/time/wording';
 import { isTrafficStale } from '../../../core/traffic';
 import { appColors } from '../../../theme';
 import { DRIVE_SOURCE_NAMES } from '../../shared/driveSources';
+import type { TrafficState } from '../../shared/trafficNotes';
 import { useMomentText } from '../../shared/useMomentText';
-import type { TrafficProps } from './StaleNote';
+
+export type TrafficProps = Omit<TrafficState, 'isLocationOn'>;
 
 export function TrafficStatus({ trip, failure, regional }: TrafficProps) {
   const moment = useMomentText(regional);
@@ -18,7 +20,11 @@ export function TrafficStatus({ trip, failure, regional }: TrafficProps) {
   );
 
   const parts = [DRIVE_SOURCE_NAMES[trip.driveSource]];
-  if (staleMinutes > 0) parts.push(`Updated ${minutesText(staleMinutes)} ago`);
-  else if (updatedAt !== null) parts.push(`Updated ${moment(updatedAt)}`);
+  // An estimate is newer than the traffic that it starts from.
+  const updated =
+    trip.driveSource === 'estimate' ? 'Traffic updated' : 'Updated';
+  if (staleMinutes > 0)
+    parts.push(`${updated} ${minutesText(staleMinutes)} ago`);
+  else if (updatedAt !== null) parts.push(`${updated} ${moment(updatedAt)}`);
   return <AppText color={appColors.textSecondary}>{parts.join(' · ')}</AppText>;
 }

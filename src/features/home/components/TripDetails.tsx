@@ -1,11 +1,22 @@
 import { StyleSheet, View } from 'react-native';
+import { useClockSelector } from '../../../components/clock';
 import { AppIcon, AppText } from '../../../components/ui';
-import { driveMinutes } from '../../../core/leaveTime';
+import { isWaitingThere } from '../../../core/alerts/times';
+import { currentEta } from '../../../core/eta';
+import type {
+  RunningTrip,
+  TripInPhase,
+  TripOnTheWay,
+} from '../../../core/model';
+import {
+  shownDriveMinutes,
+  shownShiftMinutes,
+  shownTimes,
+} from '../../../core/shownTimes';
 import { minutesText } from '../../../core/time/wording';
 import { appColors, type IconName, space } from '../../../theme';
 import { useMomentText } from '../../shared/useMomentText';
-import type { TrafficProps } from './StaleNote';
-import { TrafficStatus } from './TrafficStatus';
+import { type TrafficProps, TrafficStatus } from './TrafficStatus';
 
 function DetailRow({
   icon,
@@ -27,11 +38,20 @@ function DetailRow({
   );
 }
 
-/** The sum behind the leave time, in the order that the day goes. */
-export function TripDetails({ trip, failure, regional }: TrafficProps) {
-  const moment = useMomentText(regional);
-  const isBeforeLeaving = trip.state !== 'onMyWay';
-  const shift = isBeforeLeaving ? trip.leaveShiftMin : 0;
+function driveText(trip: RunningTrip) {
+  const text = minutesText(shownDriveMinutes(trip));
+  return trip.driveSource === 'estimate' ? `about ${text}` : text;
+}
+
+function RowsBeforeLeaving({
+  trip,
+  moment,
+}: {
+  trip: TripInPhase;
+  moment(instant: number): string;
+}) {
+  const { readyAt, leaveAt } = shownTimes(trip);
+  const shift = shownShiftMinutes(trip);
   return (
     <>
       {shift !== 0 && (
@@ -40,17 +60,43 @@ export function TripDetails({ trip, failure, regional }: TrafficProps) {
           {shift < 0 ? 'earlier' : 'later'}
         </AppText>
       )}
-      {isBeforeLeaving && (
-        <DetailRow icon="bell" label="Get ready" value={moment(trip.readyAt)} />
+      <DetailRow icon="bell" label="Get ready" value={moment(readyAt)} />
+      <DetailRow icon="runner" label="Leave" value={moment(leaveAt)} />
+      <DetailRow icon="car" label="Drive" value={driveText(trip)} />
+    </>
+  );
+}
+
+function DriveLeftRow({ trip }: { trip: TripOnTheWay }) {
+  const isKnown = useClockSelector(now => currentEta(trip, now) !== null);
+  return (
+    <DetailRow
+      icon="car"
+      label="Drive left"
+      value={isKnown ? driveText(trip) : 'Unknown'}
+    />
+  );
+}
+
+/** The sum behind the leave time, in the order that the day goes. */
+export function TripDetails({ trip, failure, regional }: TrafficProps) {
+  const moment = useMomentText(regional);
+  const driveRows =
+    trip.state === 'onMyWay' ? (
+      <DriveLeftRow trip={trip} />
+    ) : (
+      <RowsBeforeLeaving trip={trip} moment={moment} />
+    );
+  return (
+    <>
+      {isWaitingThere(trip) ? (
+        <AppText color={appColors.textSecondary}>
+          The trip keeps running in case you drive off again, and ends by itself
+          if you stay.
+        </AppText>
+      ) : (
+        driveRows
       )}
-      {isBeforeLeaving && (
-        <DetailRow icon="runner" label="Leave" value={moment(trip.leaveAt)} />
-      )}
-      <DetailRow
-        icon="car"
-        label="Drive"
-        value={minutesText(driveMinutes(trip.driveSec))}
-      />
       <DetailRow
         icon="parking"
         label="Buffer"

@@ -1,37 +1,62 @@
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useClock, useClockSelector } from '../../../components/clock';
 import { preferredMapsApp } from '../../../core/mapsApps';
-import type { RunningState, RunningTrip } from '../../../core/model';
+import type { RunningTrip } from '../../../core/model';
+import { isLocationAllowed } from '../../../core/permissions';
 import { destinationOf } from '../../../core/trip';
 import { useCommands, useRuntimeState } from '../../../store';
-import { phaseStyles } from '../../../theme';
 import type { RouteProps } from '../../routes';
 import { noticesFor } from '../../shared/notices';
-import { type HomeAction, TripHomeView } from './TripHomeScreen.view';
+import { cardStyleOf } from '../cardStyle';
+import {
+  type EndAction,
+  type HomeAction,
+  needsArrivalConfirmed,
+} from '../homeActions';
+import { TripHomeView } from './TripHomeScreen.view';
 
-function useAnnouncedPhase(state: RunningState | undefined) {
-  const announced = useRef(state);
+function useAnnouncedPhase(trip: RunningTrip | null) {
+  const label = trip && cardStyleOf(trip).label;
+  const announced = useRef(label);
   useEffect(() => {
-    if (state && state !== announced.current) {
-      AccessibilityInfo.announceForAccessibility(phaseStyles[state].label);
+    if (label && label !== announced.current) {
+      AccessibilityInfo.announceForAccessibility(label);
     }
-    announced.current = state;
-  }, [state]);
+    announced.current = label;
+  }, [label]);
+}
+
+function useNotices() {
+  const clock = useClock();
+  const inputs = {
+    trip: useRuntimeState('trip'),
+    permissionStatus: useRuntimeState('permissionStatus'),
+    isAlertRefused: useRuntimeState('isAlertRefused'),
+    isAlarmRefused: useRuntimeState('isAlarmRefused'),
+    isWriteFailing: useRuntimeState('isWriteFailing'),
+    hasDamagedRecords: useRuntimeState('hasDamagedRecords'),
+  };
+  // The last alert's time can pass with no change to the trip.
+  useClockSelector(now => noticesFor(inputs, now).join());
+  return noticesFor(inputs, clock.now());
 }
 
 export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
   const commands = useCommands();
   const trip = useRuntimeState('trip');
   const settings = useRuntimeState('settings');
-  const notices = noticesFor({
-    trip,
-    permissionStatus: useRuntimeState('permissionStatus'),
-    isAlertRefused: useRuntimeState('isAlertRefused'),
-    isWriteFailing: useRuntimeState('isWriteFailing'),
-    hasDamagedRecords: useRuntimeState('hasDamagedRecords'),
-  });
-  const [tripIdToCancel, setTripIdToCancel] = useState<string>();
-  useAnnouncedPhase(trip?.state);
+  const [lastTrip] = useRuntimeState('history');
+  // It names its trip, so that the question lapses if Siri replaces that one.
+  const [question, setQuestion] = useState<{
+    action: EndAction;
+    tripId: string;
+  }>();
+  useAnnouncedPhase(trip);
+
+  const askFirst = (action: EndAction) =>
+    trip && setQuestion({ action, tripId: trip.id });
+  const arrive = () => commands.markArrived(trip?.id);
 
   async function openInMaps(running: RunningTrip) {
     const app = preferredMapsApp(settings, await commands.installedMapsApps());
@@ -44,15 +69,20 @@ export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
 
   const actions: Record<HomeAction, () => unknown> = {
     newTrip: () => navigation.navigate('TripForm', {}),
+    repeat: () =>
+      navigation.navigate('TripForm', { repeatsTripId: lastTrip?.id }),
     edit: () => navigation.navigate('TripForm', { editsTripId: trip?.id }),
     history: () => navigation.navigate('History'),
     settings: () => navigation.navigate('Settings'),
     openInMaps: () => trip && openInMaps(trip),
     onMyWay: () => commands.markOnMyWay(trip?.id),
-    arrived: () => commands.markArrived(trip?.id),
-    requestCancel: () => setTripIdToCancel(trip?.id),
-    keepTrip: () => setTripIdToCancel(undefined),
-    cancel: () => commands.cancelTrip(tripIdToCancel),
+    notLeft: () => commands.markNotLeft(trip?.id),
+    requestArrival: () =>
+      trip && needsArrivalConfirmed(trip) ? askFirst('arrive') : arrive(),
+    requestCancel: () => askFirst('cancel'),
+    keepTrip: () => setQuestion(undefined),
+    arrive,
+    cancel: () => commands.cancelTrip(trip?.id),
     openSettings: commands.openSystemSettings,
     requestPermissions: commands.requestOpenPermissions,
     retry: commands.catchUp,
@@ -64,10 +94,13 @@ export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
       storageStatus={useRuntimeState('storageStatus')}
       trip={trip}
       failure={useRuntimeState('trafficFailure')}
-      lastTrip={useRuntimeState('history')[0]}
-      notices={notices}
+      isLocationOn={isLocationAllowed(useRuntimeState('permissionStatus'))}
+      lastTrip={lastTrip}
+      notices={useNotices()}
       regional={useRuntimeState('regional')}
-      isConfirmingCancel={trip !== null && trip.id === tripIdToCancel}
+      actionToConfirm={
+        question?.tripId === trip?.id ? question?.action : undefined
+      }
       onAction={action => actions[action]()}
     />
   );
