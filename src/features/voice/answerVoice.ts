@@ -6,9 +6,12 @@ import type { Runtime } from '../../runtime';
 import type { Unavailable } from '../../runtime/commands';
 import type { SaveResult } from '../../runtime/commands/save';
 import * as speech from './speech';
+import { sayTrip } from './tripSpeech';
 
 /** The phone gives up on a voice request after 20 seconds, launch and storing included. */
 export const TIME_TO_SAVE = 15 * SECOND;
+/** Maps mostly answers well within this, and a longer silence sounds like a failure. */
+const TIME_TO_RECALCULATE = 5 * SECOND;
 
 function replyToSave(
   runtime: Runtime,
@@ -16,11 +19,7 @@ function replyToSave(
 ): VoiceReply {
   switch (result.kind) {
     case 'saved':
-      return speech.sayLeaveTime(
-        result.trip,
-        runtime.snapshot(),
-        runtime.now(),
-      );
+      return sayTrip(result.trip.id, runtime.snapshot(), runtime.now());
     case 'invalid':
       return speech.askDeadlineAgain(result.errors.deadline ?? 'missing');
     case 'wouldReplace':
@@ -88,19 +87,36 @@ async function startTrip(
   return replyToSave(runtime, result);
 }
 
-export async function answerVoice(
+async function markOnMyWay(runtime: Runtime, tripId: string | undefined) {
+  const { commands } = runtime;
+  const askedAt = runtime.now();
+  const result = await commands.markOnMyWay(tripId);
+  if (result.kind !== 'done') return replyToSave(runtime, result);
+  await commands.waitForRecalculation(TIME_TO_RECALCULATE);
+  // iOS may suspend the app on the reply, so the new ETA must reach the Lock Screen first.
+  await commands.catchUp();
+  return sayTrip(result.trip.id, runtime.snapshot(), runtime.now(), askedAt);
+}
+
+async function cancelTrip(runtime: Runtime) {
+  const result = await runtime.commands.cancelTrip();
+  return result.kind === 'done'
+    ? sayTrip(result.trip.id, runtime.snapshot(), runtime.now())
+    : replyToSave(runtime, result);
+}
+
+/** Serves Siri, and the alert's "On my way" button, whose request names its trip. */
+export function answerVoice(
   runtime: Runtime,
   request: VoiceRequest,
 ): Promise<VoiceReply> {
-  const { commands } = runtime;
-  if ('deadline' in request)
-    return commands.whileLocating(() => startTrip(runtime, request));
-
-  const result = await (request.kind === 'cancel'
-    ? commands.cancelTrip()
-    : commands.markOnMyWay(request.tripId));
-  if (result.kind !== 'done') return replyToSave(runtime, result);
-  return request.kind === 'cancel'
-    ? speech.say(`I've cancelled your trip to ${result.trip.destinationName}.`)
-    : speech.sayOnTheWay(result.trip, runtime.snapshot(), runtime.now());
+  switch (request.kind) {
+    case 'start':
+    case 'returnHere':
+      return runtime.commands.whileLocating(() => startTrip(runtime, request));
+    case 'onMyWay':
+      return markOnMyWay(runtime, request.tripId);
+    case 'cancel':
+      return cancelTrip(runtime);
+  }
 }

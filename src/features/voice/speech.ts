@@ -1,9 +1,7 @@
 import type { VoiceReply } from '../../api/ports';
-import { minutesLate, shownEta } from '../../core/eta';
 import type { RunningTrip } from '../../core/model';
 import { FURTHEST_DEADLINE } from '../../core/thresholds';
 import { DAY } from '../../core/time/units';
-import { momentText, spokenMinutes } from '../../core/time/wording';
 import type { RecalculationFailure } from '../../core/traffic';
 import type { DeadlineError } from '../../core/validation';
 import { isLocationAllowed } from '../../core/permissions';
@@ -61,55 +59,4 @@ export function sayNoPosition({ permissionStatus }: Snapshot) {
     );
   }
   return say("I can't find where you are. Open Leave Time and try again.");
-}
-
-/** Nobody is looking at Home's notices, so the gravest one is spoken. */
-function caveat({
-  permissionStatus,
-  isAlertRefused,
-  isWriteFailing,
-}: Snapshot): string {
-  if (permissionStatus?.notifications !== 'granted') {
-    return ' Notifications are off, so no alert will ring. Open Leave Time to turn them on.';
-  }
-  if (isAlertRefused)
-    return " I couldn't set the alerts. Open Leave Time to check.";
-  if (isWriteFailing)
-    return " I couldn't store the trip. Open Leave Time to check.";
-  return permissionStatus.location === 'always'
-    ? ''
-    : ' The time only updates while Leave Time is open.';
-}
-
-/** Names the place and the deadline, so that a mishearing shows. */
-export function sayLeaveTime(
-  trip: RunningTrip,
-  snapshot: Snapshot,
-  now: number,
-) {
-  const moment = (instant: number) =>
-    momentText(instant, now, snapshot.regional);
-  const goal = `to reach ${trip.destinationName} by ${moment(trip.deadline)}.`;
-  const lateMin = minutesLate(trip, now);
-  const lateness = lateMin ? ` You are ${spokenMinutes(lateMin)} late.` : '';
-  const when = trip.state === 'leave' ? 'now' : `at ${moment(trip.leaveAt)}`;
-  const fromHere =
-    trip.driveSource === 'here'
-      ? ' That moves earlier as you go further away.'
-      : '';
-  return say(`Leave ${when} ${goal}${lateness}${fromHere}${caveat(snapshot)}`);
-}
-
-export function sayOnTheWay(
-  trip: RunningTrip,
-  { regional }: Snapshot,
-  now: number,
-) {
-  if (trip.state !== 'onMyWay')
-    return say(`You are already at ${trip.destinationName}.`);
-  const lateMin = minutesLate(trip, now);
-  const verdict = lateMin ? `${spokenMinutes(lateMin)} late` : 'on time';
-  return say(
-    `You should reach ${trip.destinationName} at ${momentText(shownEta(trip.etaAt), now, regional)}, ${verdict}.`,
-  );
 }
