@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/tools/mutation'],
+  testMatch: ['**/coreTests.js'],
+};
