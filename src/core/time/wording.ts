@@ -42,7 +42,7 @@ export function dayText(
   const localDay = localDayAt(instant, timeZone);
   const daysAhead = localDay - localDayAt(now, timeZone);
   const weekday =
-    daysAhead > 0 && daysAhead < 7
+    daysAhead >= 2 && daysAhead < 7
       ? WEEKDAYS_FROM_1970[localDay % 7]
       : undefined;
   const named = NEAR_DAYS[daysAhead] ?? weekday;
