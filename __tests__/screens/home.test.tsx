@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { expectText, ScreenPhone, shown } from '../support/screens';
 import { SAVE } from '../support/trips';
 
@@ -38,6 +38,16 @@ describe('a countdown tick', () => {
     expect(app.calls).toEqual([]);
   });
 
+  test.each([
+    ['red', { at: 62.1 }],
+    ['blue', { at: 57.1, do: 'onMyWay' }],
+  ])('renders no text in %s until the minute changes', async (_, step) => {
+    const app = await shown(SAVE, step);
+    mockRendered.length = 0;
+    await tick(app, 30);
+    expect(mockRendered).toEqual([]);
+  });
+
   test('stops in the background, and catches up on return', async () => {
     const app = await shown(SAVE);
     await app.live({ at: 1, app: 'background' });
@@ -46,6 +56,39 @@ describe('a countdown tick', () => {
     expect([mockRendered, jest.getTimerCount()]).toEqual([[], 0]);
     await app.live({ at: 2, app: 'open' });
     expectText('48m 00s');
+  });
+});
+
+test('a fix that changes nothing renders nothing', async () => {
+  const app = await shown(SAVE, { at: 1 });
+  mockRendered.length = 0;
+  await app.live({ at: 1, away: 20040 });
+  expect(mockRendered).toEqual([]);
+});
+
+describe('half way through a phase', () => {
+  const window = Dimensions.get('window');
+  const setFontScale = fontScale =>
+    act(() => Dimensions.set({ window: { ...window, fontScale } }));
+  const drawn = test =>
+    screen.getByTestId('phase-card').queryAll(({ props }) => test(props));
+  afterEach(() => setFontScale(window.fontScale));
+
+  test('the ring is half drained', async () => {
+    await setFontScale(1);
+    await shown(SAVE, { at: 55 });
+    const [arc] = drawn(props => props.strokeDasharray);
+    const [length, round] = arc.props.strokeDasharray;
+    expect(length / round).toBeCloseTo(0.5);
+  });
+
+  test('with the largest text, so is the bar in its place', async () => {
+    await setFontScale(2);
+    await shown(SAVE, { at: 55 });
+    expect(drawn(props => props.strokeDasharray)).toEqual([]);
+    expect(
+      drawn(({ style }) => /^50\b.*%$/.test(StyleSheet.flatten(style)?.width)),
+    ).toHaveLength(1);
   });
 });
 

@@ -19,6 +19,13 @@ test('"On my way" is quiet in green only', async () => {
   }
 });
 
+test('on the way, "I\'m here" stands out only near the destination', async () => {
+  const app = await shown(SAVE, { at: 50, do: 'onMyWay' });
+  expect(button("I'm here")).not.toHaveStyle(LOUD);
+  await app.live(...driving(50, 80, 20000, 400));
+  expect(button("I'm here")).toHaveStyle(LOUD);
+});
+
 describe('"Not left yet"', () => {
   test('needs no scrolling, and is not in the row where "On my way" was', async () => {
     const app = await shown(SAVE);
@@ -85,7 +92,7 @@ describe('"I\'m here"', () => {
     await app.after(() =>
       app.phone.say({ kind: 'returnHere', deadline: app.instantAt(100) }),
     );
-    expectText('Timed by car');
+    expectText('to get back by car');
     await app.press("I'm here");
     expectText('You will get no alert to come back to County Road.');
     expect(app.look.state).toBe('relax');

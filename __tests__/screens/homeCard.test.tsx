@@ -9,12 +9,16 @@ import {
 } from '../support/screens';
 import { driving, SAVE } from '../support/trips';
 
+const BUFFER = 'with your 10 min buffer';
+
 const saveWith = changes => ({ ...SAVE, save: { ...SAVE.save, ...changes } });
 const card = () => screen.getByTestId('phase-card');
 const expectPhase = name =>
   expect(within(card()).getByRole('heading')).toHaveTextContent(name);
 const expectRow = label =>
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
+const expectLastLines = lines =>
+  expect(card()).toHaveTextContent(new RegExp(`${lines.join('')}$`));
 
 describe('early at the destination', () => {
   const arrivedEarly = () =>
@@ -36,6 +40,13 @@ describe('early at the destination', () => {
     await app.live(...driving(40, 46, 0, 4000), { at: 47 });
     expectPhase('Relax');
     expectText('Leave at 10:24');
+  });
+
+  test('with no position, it no longer claims to know', async () => {
+    const app = await arrivedEarly();
+    app.phone.positioning.hasReception = false;
+    await app.live({ at: 50 });
+    expectPhase('Last seen there');
   });
 
   test('a trip that starts there has not arrived', async () => {
@@ -96,18 +107,18 @@ test.each([
 
 describe('in red', () => {
   test.each([
-    [10, 60.5, /nowArrive at 10:30if you leave now$/],
+    [10, 60.5, ['Arrive at 10:30', 'if you leave now']],
     [
       10,
       63.5,
-      /You are 3 min latewith your 10 min bufferArrive at 10:33 if you leave now$/,
+      ['You are 3 min late', BUFFER, 'Arrive at 10:33 if you leave now'],
     ],
-    [0, 73.5, /You are 3 min lateArrive at 10:43 if you leave now$/],
+    [0, 73.5, ['You are 3 min late', 'Arrive at 10:43 if you leave now']],
   ])(
     'with a buffer of %d at minute %d, the arrival adds up',
-    async (buffer, at, text) => {
+    async (buffer, at, lines) => {
       await shown(saveWith({ buffer }), { at });
-      expect(card()).toHaveTextContent(text);
+      expectLastLines(lines);
     },
   );
 
@@ -127,15 +138,15 @@ describe('in red', () => {
 
 describe('on the way', () => {
   test.each([
-    [10, 45, /On timeDue 10:40 · 15 min to sparewith your 10 min buffer$/],
-    [10, 60, /On timewith your 10 min bufferDue 10:40$/],
-    [10, 67, /7 min latewith your 10 min bufferDue 10:40$/],
-    [0, 72, /2 min lateDue 10:40$/],
+    [10, 45, ['On time', BUFFER, 'Due 10:40 · 15 min to spare']],
+    [10, 60, ['On time', BUFFER, 'Due 10:40']],
+    [10, 67, ['7 min late', BUFFER, 'Due 10:40']],
+    [0, 72, ['2 min late', 'Due 10:40']],
   ])(
     'a buffer of %d is named at minute %d if it counts',
-    async (buffer, at, text) => {
+    async (buffer, at, lines) => {
       await shown(saveWith({ buffer }), { at, do: 'onMyWay' });
-      expect(card()).toHaveTextContent(text);
+      expectLastLines(lines);
     },
   );
 

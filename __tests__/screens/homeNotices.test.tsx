@@ -51,6 +51,19 @@ test.each([
 });
 
 describe('an alarm', () => {
+  test('shows as set only while iOS holds one', async () => {
+    const row = () => screen.queryByLabelText('Alarm, Set');
+    const app = await shown();
+    app.phone.faults.alarms = 'fail';
+    await app.live(SAVE_WITH_ALARM);
+    expect(row()).toBeNull();
+    app.phone.faults = {};
+    await app.live({ at: 59 });
+    expect(row()).toBeOnTheScreen();
+    await app.live({ at: 60 });
+    expect(row()).toBeNull();
+  });
+
   test('that was never asked about can be allowed from its notice', async () => {
     const app = await shownWith({ alarms: 'notAsked' }, SAVE_WITH_ALARM);
     expectText(/Alarms aren't allowed/);

@@ -1,13 +1,18 @@
 import { isWaitingThere } from '../../core/alerts/times';
-import type { RunningTrip } from '../../core/model';
 import { phaseStyles } from '../../theme';
-
-const WAITING_THERE = {
-  ...phaseStyles.relax,
-  label: "You're there",
-  icon: 'pin',
-} as const;
+import type { TrafficState } from '../shared/trafficNotes';
 
 /** Whatever the phase, someone waiting at the destination has nothing to hurry for. */
-export const cardStyleOf = (trip: RunningTrip) =>
-  isWaitingThere(trip) ? WAITING_THERE : phaseStyles[trip.state];
+export function cardStyleOf({
+  trip,
+  failure,
+  isLocationOn,
+}: Omit<TrafficState, 'regional'>) {
+  if (!isWaitingThere(trip)) return phaseStyles[trip.state];
+  const hasPosition = isLocationOn && failure !== 'noPosition';
+  return {
+    ...phaseStyles.relax,
+    label: hasPosition ? "You're there" : 'Last seen there',
+    icon: 'pin',
+  } as const;
+}

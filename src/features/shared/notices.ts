@@ -112,30 +112,41 @@ type NoticeInputs = Pick<
   | 'hasDamagedRecords'
 >;
 
+/** Whether an alarm is still to ring, as far as the app can tell. */
+export const isAlarmSet = (
+  { trip, permissionStatus, isAlarmRefused }: NoticeInputs,
+  now: number,
+) =>
+  trip !== null &&
+  ringsAsAlarm(trip) &&
+  isAhead(trip.leaveAlertAt, now) &&
+  permissionStatus?.alarms === 'granted' &&
+  !isAlarmRefused;
+
 function alertConditions(
   trip: RunningTrip,
   { notifications, alarms, isTimeSensitiveOn }: PermissionStatus,
-  { isAlertRefused, isAlarmRefused }: NoticeInputs,
+  inputs: NoticeInputs,
   now: number,
 ): Conditions {
   if (trip.state === 'onMyWay' && !isLeaveAlertOwed(trip, now)) return {};
 
   const wantsAlarm = trip.hasAlarm && isAhead(trip.leaveAlertAt, now);
   const mayAlarm = wantsAlarm && alarms === 'granted';
-  const isAlarmSet = mayAlarm && ringsAsAlarm(trip) && !isAlarmRefused;
+  const willAlarm = isAlarmSet(inputs, now);
   // Someone who is driving, or has just parked, needs no telling that nothing will wake them.
   const isUpAndAbout = trip.state === 'onMyWay' || isWaitingThere(trip);
   return {
-    notificationsDenied: notifications === 'denied' && !isAlarmSet,
-    notificationsNotAsked: notifications === 'notAsked' && !isAlarmSet,
-    notificationsDeniedWithAlarm: notifications === 'denied' && isAlarmSet,
-    notificationsNotAskedWithAlarm: notifications === 'notAsked' && isAlarmSet,
-    alertRefused: notifications === 'granted' && isAlertRefused,
+    notificationsDenied: notifications === 'denied' && !willAlarm,
+    notificationsNotAsked: notifications === 'notAsked' && !willAlarm,
+    notificationsDeniedWithAlarm: notifications === 'denied' && willAlarm,
+    notificationsNotAskedWithAlarm: notifications === 'notAsked' && willAlarm,
+    alertRefused: notifications === 'granted' && inputs.isAlertRefused,
     timeSensitiveOff: notifications === 'granted' && !isTimeSensitiveOn,
     alarmsDenied: wantsAlarm && alarms === 'denied',
     alarmsNotAsked: wantsAlarm && alarms === 'notAsked',
     alarmsUnavailable: wantsAlarm && alarms === 'unavailable',
-    alarmRefused: mayAlarm && isAlarmRefused,
+    alarmRefused: mayAlarm && inputs.isAlarmRefused,
     alarmTooNear: mayAlarm && !ringsAsAlarm(trip) && !isUpAndAbout,
   };
 }

@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { AppButton, AppText, EmptyView, Surface } from '../../../components/ui';
 import type { EndedTrip, Regional } from '../../../core/model';
 import type { StorageStatus } from '../../../runtime/runtimeStore';
-import { appColors } from '../../../theme';
+import { appColors, useIsTextLarge } from '../../../theme';
 import { EndedTripSummary } from '../../shared/EndedTripSummary';
 import { useMomentText } from '../../shared/useMomentText';
 import type { HomeAction } from '../homeActions';
@@ -21,6 +21,26 @@ export function NoTrip({
   onAction,
 }: NoTripProps) {
   const moment = useMomentText(regional);
+  // Large text would let the last trip push "New trip" off the screen.
+  const isTextLarge = useIsTextLarge();
+  const lastTripCard = lastTrip && (
+    <Surface>
+      <AppText variant="label" color={appColors.textSecondary}>
+        Last trip
+      </AppText>
+      <EndedTripSummary
+        trip={lastTrip}
+        deadlineText={moment(lastTrip.deadline)}
+      />
+      <AppButton
+        label="Repeat"
+        icon="repeat"
+        variant="secondary"
+        onPress={() => onAction('repeat')}
+      />
+    </Surface>
+  );
+
   switch (storageStatus) {
     case 'loading':
       return (
@@ -47,23 +67,7 @@ export function NoTrip({
     case 'ready':
       return (
         <>
-          {lastTrip && (
-            <Surface>
-              <AppText variant="label" color={appColors.textSecondary}>
-                Last trip
-              </AppText>
-              <EndedTripSummary
-                trip={lastTrip}
-                deadlineText={moment(lastTrip.deadline)}
-              />
-              <AppButton
-                label="Repeat"
-                icon="repeat"
-                variant="secondary"
-                onPress={() => onAction('repeat')}
-              />
-            </Surface>
-          )}
+          {!isTextLarge && lastTripCard}
           <EmptyView
             icon="clock"
             title="When must I leave?"
@@ -75,6 +79,7 @@ export function NoTrip({
               onPress={() => onAction('newTrip')}
             />
           </EmptyView>
+          {isTextLarge && lastTripCard}
         </>
       );
   }

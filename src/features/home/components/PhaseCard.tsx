@@ -16,7 +16,7 @@ export const OVERLAP = 20;
 
 export function PhaseCard(traffic: TrafficState) {
   const { trip, regional } = traffic;
-  const { background, foreground, label, icon } = cardStyleOf(trip);
+  const { background, foreground, label, icon } = cardStyleOf(traffic);
   const animatedStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(background, { duration: FADE_MS }),
   }));
@@ -26,7 +26,12 @@ export function PhaseCard(traffic: TrafficState) {
       <View style={styles.group}>
         <View style={styles.phase}>
           <AppIcon name={icon} color={foreground} size={22} />
-          <AppText variant="title" role="heading" color={foreground}>
+          <AppText
+            variant="title"
+            role="heading"
+            color={foreground}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </View>
@@ -37,10 +42,8 @@ export function PhaseCard(traffic: TrafficState) {
 
       <PhaseRing trip={trip} regional={regional} color={foreground} />
 
-      <View style={styles.group}>
-        <PhaseStatus trip={trip} regional={regional} color={foreground} />
-        <StaleNote {...traffic} />
-      </View>
+      <PhaseStatus trip={trip} regional={regional} color={foreground} />
+      <StaleNote {...traffic} />
     </Animated.View>
   );
 }
@@ -53,5 +56,11 @@ const styles = StyleSheet.create({
     paddingBottom: space.md + OVERLAP,
   },
   group: { alignSelf: 'stretch', alignItems: 'center', gap: space.xs },
-  phase: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  phase: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  label: { flexShrink: 1 },
 });

@@ -40,7 +40,7 @@ function EtaRing({ trip, regional, color }: PhaseRingProps) {
   return arrival === null ? (
     <CountdownRing span={null} color={color}>
       <AppText variant="display" color={color} isCentred>
-        {'Arrival\nunknown'}
+        Arrival unknown
       </AppText>
     </CountdownRing>
   ) : (
@@ -64,7 +64,7 @@ export function PhaseRing(props: PhaseRingProps) {
     <CountdownRing span={span} color={color}>
       {trip.state === 'leave' ? (
         <AppText variant="countdown" color={color} isCentred>
-          {'Leave\nnow'}
+          Leave now
         </AppText>
       ) : (
         <CountdownLabel

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useClockSelector } from '../../../components/clock';
 import { AppText } from '../../../components/ui';
 import { isWaitingThere } from '../../../core/alerts/times';
@@ -5,44 +6,56 @@ import { minutesLate, minutesToSpare, shownArrival } from '../../../core/eta';
 import type { Regional, RunningTrip } from '../../../core/model';
 import { shownTimes } from '../../../core/shownTimes';
 import { minutesText } from '../../../core/time/wording';
+import { space } from '../../../theme';
 import { useMomentText } from '../../shared/useMomentText';
 
-/** A headline, then details. A detail that does not apply is false. */
+interface Lines {
+  headline: string;
+  /** Reads on from the headline. */
+  qualifier?: string;
+  detail?: string;
+}
+
 function linesOf(
   trip: RunningTrip,
   arrival: number | null,
   lateMin: number | null,
   moment: (instant: number) => string,
-): [string, ...(string | false)[]] {
+): Lines {
   const due = `Due ${moment(trip.deadline)}`;
-  if (isWaitingThere(trip)) return [due];
+  if (isWaitingThere(trip)) return { headline: due };
 
   // The way back to a spot is often walked, which the drive time knows nothing of.
-  const byCar = trip.createdVia === 'returnHere' && 'Timed by car';
+  const byCar = trip.createdVia === 'returnHere' ? 'by car' : '';
   if (arrival === null) {
     return trip.state === 'onMyWay'
-      ? [due]
-      : [`Leave at ${moment(shownTimes(trip).leaveAt)}`, byCar];
+      ? { headline: due }
+      : {
+          headline: `Leave at ${moment(shownTimes(trip).leaveAt)}`,
+          qualifier: byCar && `to get back ${byCar}`,
+        };
   }
 
   // Or an arrival ahead of the deadline would seem to contradict "late".
-  const buffer = trip.bufferMin > 0 && `with your ${trip.bufferMin} min buffer`;
+  const buffer =
+    trip.bufferMin > 0 ? `with your ${trip.bufferMin} min buffer` : '';
+  const qualifier = `${byCar} ${buffer}`.trim();
   if (trip.state === 'leave') {
     const arrive = `Arrive at ${moment(arrival)}`;
     return lateMin
-      ? [
-          `You are ${lateMin} min late`,
-          buffer,
-          `${arrive} if you leave now`,
-          byCar,
-        ]
-      : [arrive, 'if you leave now', byCar];
+      ? {
+          headline: `You are ${lateMin} min late`,
+          qualifier,
+          detail: `${arrive} if you leave now`,
+        }
+      : { headline: arrive, qualifier: `if you leave now ${byCar}`.trim() };
   }
-  if (lateMin) return [`${lateMin} min late`, buffer, due, byCar];
   const spare = minutesToSpare(trip, arrival);
-  return spare > 0
-    ? ['On time', `${due} · ${minutesText(spare)} to spare`, buffer, byCar]
-    : ['On time', buffer, due, byCar];
+  return {
+    headline: lateMin ? `${lateMin} min late` : 'On time',
+    qualifier,
+    detail: spare > 0 ? `${due} · ${minutesText(spare)} to spare` : due,
+  };
 }
 
 interface PhaseStatusProps {
@@ -53,30 +66,37 @@ interface PhaseStatusProps {
 
 /** The lines under the ring: when to leave, or how late that is. */
 export function PhaseStatus({ trip, regional, color }: PhaseStatusProps) {
-  const [headline, ...details] = linesOf(
+  const { headline, qualifier, detail } = linesOf(
     trip,
     useClockSelector(now => shownArrival(trip, now)),
     useClockSelector(now => minutesLate(trip, now)),
     useMomentText(regional),
   );
   return (
-    <>
+    <View style={styles.lines}>
       <AppText variant="display" color={color} isCentred>
         {headline}
       </AppText>
-      {details.map(
-        detail =>
-          detail && (
-            <AppText
-              key={detail}
-              variant="bodyLargeBold"
-              color={color}
-              isCentred
-            >
-              {detail}
-            </AppText>
-          ),
+      {!!qualifier && (
+        <AppText variant="bodyLarge" color={color} isCentred>
+          {qualifier}
+        </AppText>
       )}
-    </>
+      {!!detail && (
+        <AppText
+          variant="bodyLargeBold"
+          color={color}
+          isCentred
+          style={styles.detail}
+        >
+          {detail}
+        </AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { alignSelf: 'stretch' },
+  detail: { marginTop: space.sm },
+});

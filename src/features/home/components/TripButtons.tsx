@@ -39,6 +39,14 @@ function TripButton({
   );
 }
 
+/** The one filled button. In green nothing is due, and a stray "On my way" would cost the alerts. */
+function nextStepOf(trip: RunningTrip): HomeAction | null {
+  if (isWaitingThere(trip)) return 'requestArrival';
+  if (trip.state === 'onMyWay')
+    return trip.proximity === 'away' ? 'openInMaps' : 'requestArrival';
+  return trip.state === 'relax' ? null : 'onMyWay';
+}
+
 /** The bottom row never moves, so a button that comes and goes gets a row above it. */
 export function TripFooter({
   trip,
@@ -46,7 +54,10 @@ export function TripFooter({
 }: ActionProps & { trip: RunningTrip }) {
   const isTextLarge = useIsTextLarge();
   const isOnTheWay = trip.state === 'onMyWay';
-  const isCalm = trip.state === 'relax' && !isWaitingThere(trip);
+  const main =
+    isOnTheWay || trip.proximity === 'there' ? 'requestArrival' : 'onMyWay';
+  const variantOf = (action: HomeAction) =>
+    action === nextStepOf(trip) ? 'primary' : 'secondary';
   return (
     <>
       {isOnTheWay && (
@@ -57,15 +68,17 @@ export function TripFooter({
       )}
       <View style={styles.row}>
         <TripButton
-          action={
-            isOnTheWay || trip.proximity === 'there'
-              ? 'requestArrival'
-              : 'onMyWay'
-          }
-          variant={isCalm ? 'secondary' : 'primary'}
+          action={main}
+          variant={variantOf(main)}
           onAction={onAction}
         />
-        {!isTextLarge && <TripButton action="openInMaps" onAction={onAction} />}
+        {!isTextLarge && (
+          <TripButton
+            action="openInMaps"
+            variant={variantOf('openInMaps')}
+            onAction={onAction}
+          />
+        )}
       </View>
     </>
   );
@@ -89,5 +102,5 @@ export function MoreTripButtons({ onAction }: ActionProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });

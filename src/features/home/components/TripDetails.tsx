@@ -79,7 +79,12 @@ function DriveLeftRow({ trip }: { trip: TripOnTheWay }) {
 }
 
 /** The sum behind the leave time, in the order that the day goes. */
-export function TripDetails({ trip, failure, regional }: TrafficProps) {
+export function TripDetails({
+  trip,
+  failure,
+  regional,
+  isAlarmSet,
+}: TrafficProps & { isAlarmSet: boolean }) {
   const moment = useMomentText(regional);
   const driveRows =
     trip.state === 'onMyWay' ? (
@@ -103,6 +108,7 @@ export function TripDetails({ trip, failure, regional }: TrafficProps) {
         value={minutesText(trip.bufferMin)}
       />
       <DetailRow icon="flag" label="Arrive by" value={moment(trip.deadline)} />
+      {isAlarmSet && <DetailRow icon="clock" label="Alarm" value="Set" />}
       <View style={styles.footnotes}>
         <TrafficStatus trip={trip} failure={failure} regional={regional} />
         {!!trip.destinationAddress && (

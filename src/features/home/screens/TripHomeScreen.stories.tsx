@@ -22,6 +22,7 @@ const meta = {
     trip: tripDueIn(90),
     failure: null,
     notices: [],
+    isAlarmSet: false,
     regional: REGIONAL,
     isLocationOn: true,
     onAction: doNothing,
@@ -73,6 +74,9 @@ export const FromNewerVersion: ViewStory = {
   args: { trip: null, storageStatus: 'fromNewerVersion' },
 };
 export const Relax: ViewStory = {};
+export const AlarmSet: ViewStory = {
+  args: { isAlarmSet: true, trip: tripDueIn(800) },
+};
 export const DaysAhead: ViewStory = {
   args: {
     regional: TWELVE_HOUR,
@@ -107,6 +111,9 @@ export const NearTheDestination: ViewStory = {
   args: { trip: { ...tripDueIn(20, AIRPORT, shortDrive), proximity: 'near' } },
 };
 export const WaitingThere: ViewStory = { args: { trip: waitingThere(45) } };
+export const LastSeenThere: ViewStory = {
+  args: { ...WaitingThere.args, failure: 'noPosition' },
+};
 export const ThereAfterTheDeadline: ViewStory = {
   args: { trip: waitingThere(-1) },
 };

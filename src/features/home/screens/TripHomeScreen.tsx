@@ -7,7 +7,7 @@ import { isLocationAllowed } from '../../../core/permissions';
 import { destinationOf } from '../../../core/trip';
 import { useCommands, useRuntimeState } from '../../../store';
 import type { RouteProps } from '../../routes';
-import { noticesFor } from '../../shared/notices';
+import { isAlarmSet, noticesFor } from '../../shared/notices';
 import { cardStyleOf } from '../cardStyle';
 import {
   type EndAction,
@@ -16,8 +16,7 @@ import {
 } from '../homeActions';
 import { TripHomeView } from './TripHomeScreen.view';
 
-function useAnnouncedPhase(trip: RunningTrip | null) {
-  const label = trip && cardStyleOf(trip).label;
+function useAnnouncedPhase(label: string | null) {
   const announced = useRef(label);
   useEffect(() => {
     if (label && label !== announced.current) {
@@ -39,12 +38,17 @@ function useNotices() {
   };
   // The last alert's time can pass with no change to the trip.
   useClockSelector(now => noticesFor(inputs, now).join());
-  return noticesFor(inputs, clock.now());
+  return {
+    notices: noticesFor(inputs, clock.now()),
+    isAlarmSet: useClockSelector(now => isAlarmSet(inputs, now)),
+  };
 }
 
 export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
   const commands = useCommands();
   const trip = useRuntimeState('trip');
+  const failure = useRuntimeState('trafficFailure');
+  const isLocationOn = isLocationAllowed(useRuntimeState('permissionStatus'));
   const settings = useRuntimeState('settings');
   const [lastTrip] = useRuntimeState('history');
   // It names its trip, so that the question lapses if Siri replaces that one.
@@ -52,7 +56,7 @@ export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
     action: EndAction;
     tripId: string;
   }>();
-  useAnnouncedPhase(trip);
+  useAnnouncedPhase(trip && cardStyleOf({ trip, failure, isLocationOn }).label);
 
   const askFirst = (action: EndAction) =>
     trip && setQuestion({ action, tripId: trip.id });
@@ -93,10 +97,10 @@ export function TripHomeScreen({ navigation }: RouteProps<'Home'>) {
     <TripHomeView
       storageStatus={useRuntimeState('storageStatus')}
       trip={trip}
-      failure={useRuntimeState('trafficFailure')}
-      isLocationOn={isLocationAllowed(useRuntimeState('permissionStatus'))}
+      failure={failure}
+      isLocationOn={isLocationOn}
       lastTrip={lastTrip}
-      notices={useNotices()}
+      {...useNotices()}
       regional={useRuntimeState('regional')}
       actionToConfirm={
         question?.tripId === trip?.id ? question?.action : undefined

@@ -19,6 +19,7 @@ interface TripHomeViewProps extends Omit<TrafficState, 'trip'> {
   trip: RunningTrip | null;
   lastTrip?: EndedTrip;
   notices: NoticeId[];
+  isAlarmSet: boolean;
   actionToConfirm?: EndAction;
   onAction(action: HomeAction): void;
 }
@@ -30,6 +31,7 @@ export function TripHomeView({
   isLocationOn,
   lastTrip,
   notices,
+  isAlarmSet,
   regional,
   actionToConfirm,
   onAction,
@@ -69,7 +71,7 @@ export function TripHomeView({
       <View style={styles.details}>
         <Surface>
           <NoticeList ids={warnings} onAction={onAction} />
-          <TripDetails {...{ trip, failure, regional }} />
+          <TripDetails {...{ trip, failure, regional, isAlarmSet }} />
         </Surface>
         <MoreTripButtons onAction={onAction} />
       </View>
