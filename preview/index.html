@@ -7,7 +7,9 @@
     <title>Leave Time demo</title>
   </head>
   <body>
+    <header id="toolbar"></header>
     <main id="phone"></main>
+    <section id="overlay" aria-label="Lock Screen and alerts"></section>
     <aside id="panel"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>

@@ -1,18 +1,25 @@
-import { type ReactNode, useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';
-import { App } from '../App';
-import './demo.css';
+import './layout.css';
 import './web.css';
 import { SimulationPanel } from './panel/SimulationPanel';
+import { Toolbar } from './panel/Toolbar';
+import { PhoneOverlay } from './phone/PhoneOverlay';
+import { PhoneScreen } from './phone/PhoneScreen';
 import { Simulation } from './simulation';
 
-// ?now=2027-01-06T16:00 starts the clock there.
-const start = Date.parse(
-  new URLSearchParams(window.location.search).get('now') ?? '',
+// ?now=2027-01-06T16:00 starts the clock there, and &paused holds it.
+const query = new URLSearchParams(window.location.search);
+const simulation = new Simulation(
+  Date.parse(query.get('now') ?? '') || Date.now(),
 );
-const simulation = new Simulation(start || Date.now());
+if (query.has('paused')) simulation.speed = 'paused';
+
 const { phone } = simulation;
-phone.permissions.set({ location: 'notAsked', notifications: 'notAsked' });
+phone.permissions.set({
+  location: 'notAsked',
+  notifications: 'notAsked',
+  alarms: 'notAsked',
+});
 phone.clipboard = {
   kind: 'text',
   text: 'Your check-up is confirmed for tomorrow at 10:30 AM.\nHarbour Dental Clinic\n1420 Harbour Street, Riverton',
@@ -20,25 +27,13 @@ phone.clipboard = {
 phone.setMode('open');
 void simulation.run();
 
-function PhoneScreen() {
-  const mode = useSyncExternalStore(simulation.subscribe, () => phone.mode);
-  const launches = useSyncExternalStore(
-    simulation.subscribe,
-    () => simulation.launches,
-  );
-  if (mode === 'open' && simulation.runtime)
-    return <App key={launches} runtime={simulation.runtime} />;
-  return (
-    <p className="away">
-      The app is {mode === 'killed' ? 'not running' : 'in the background'}.
-    </p>
-  );
-}
-
-function renderInto(id: string, content: ReactNode) {
+const ROOTS = {
+  toolbar: Toolbar,
+  phone: PhoneScreen,
+  overlay: PhoneOverlay,
+  panel: SimulationPanel,
+};
+for (const [id, Root] of Object.entries(ROOTS)) {
   const element = document.getElementById(id);
-  if (element) createRoot(element).render(content);
+  if (element) createRoot(element).render(<Root simulation={simulation} />);
 }
-
-renderInto('phone', <PhoneScreen />);
-renderInto('panel', <SimulationPanel simulation={simulation} />);

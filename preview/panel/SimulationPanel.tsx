@@ -1,45 +1,28 @@
-import { useState, useSyncExternalStore } from 'react';
-import { playSampleTrip } from '../sampleTrip';
-import type { SectionProps } from './controls';
-import { AppSection, ClipboardSection, PermissionSection } from './Device';
-import { OutputSections } from './Outputs';
-import { SiriSection } from './Siri';
-import { ClockSection, RoadSection } from './World';
+import { type SimulationProps, useSimulation } from '../useSimulation';
+import { ClipboardSection } from './ClipboardSection';
+import { ClockSection } from './ClockSection';
+import { OutputSections } from './OutputSections';
+import './panel.css';
+import { PermissionSection } from './PermissionSection';
+import { PhoneSection } from './PhoneSection';
+import { RoadSection } from './RoadSection';
+import { SiriSection } from './SiriSection';
 
-const SECTIONS = [
-  ClockSection,
-  RoadSection,
-  AppSection,
-  PermissionSection,
-  SiriSection,
-  ClipboardSection,
-  OutputSections,
-];
-
-export function SimulationPanel({ simulation }: SectionProps) {
-  useSyncExternalStore(simulation.subscribe, simulation.getVersion);
-  const [narration, narrate] = useState('');
+export function SimulationPanel({ simulation }: SimulationProps) {
+  const { isSkipping } = useSimulation(simulation);
   return (
-    <>
-      <header>
-        <h1>Simulation</h1>
-        <p>
-          The real app on a stand-in phone. Places, traffic, alerts and Siri are
-          simulated.
-        </p>
-        <p>
-          <button
-            disabled={simulation.speed > 1}
-            onClick={() => playSampleTrip(simulation, narrate)}
-          >
-            Play a sample trip
-          </button>
-          {narration}
-        </p>
-      </header>
-      {SECTIONS.map((Section, index) => (
-        <Section key={index} simulation={simulation} />
-      ))}
-    </>
+    <div aria-busy={isSkipping}>
+      <div>
+        <ClockSection simulation={simulation} />
+        <RoadSection simulation={simulation} />
+        <PhoneSection simulation={simulation} />
+        <PermissionSection simulation={simulation} />
+        <ClipboardSection simulation={simulation} />
+      </div>
+      <div>
+        <SiriSection simulation={simulation} />
+        <OutputSections simulation={simulation} />
+      </div>
+    </div>
   );
 }

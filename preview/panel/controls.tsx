@@ -1,9 +1,4 @@
 import type { ReactNode } from 'react';
-import type { Simulation } from '../simulation';
-
-export interface SectionProps {
-  simulation: Simulation;
-}
 
 export const Fieldset = ({
   title,
@@ -22,12 +17,16 @@ export const Buttons = ({
   actions,
 }: {
   actions: Record<string, () => unknown>;
-}) =>
-  Object.entries(actions).map(([label, action]) => (
-    <button key={label} onClick={action}>
-      {label}
-    </button>
-  ));
+}) => (
+  <div>
+    {Object.entries(actions).map(([label, action], index) => (
+      // By position, so that a button whose label changes keeps the focus.
+      <button key={index} onClick={action}>
+        {label}
+      </button>
+    ))}
+  </div>
+);
 
 interface SelectProps<Value> {
   label: string;

@@ -1,26 +1,26 @@
 // Makes the README's picture by playing a trip through the demo.
+import type { RunningState } from '../../src/core/model';
 import { startDemo } from './demo';
-
-const COLOUR_FADE_MS = 600;
 
 async function main() {
   const server = await startDemo();
-  const demo = await server.open(1.5);
+  const demo = await server.open({ deviceScaleFactor: 1.5 });
   const shots: Buffer[] = [];
 
-  async function shoot(phase: string, ...presses: string[]) {
-    for (const name of presses) await demo.press(name);
+  async function capture(phase: RunningState, ...presses: string[]) {
+    await demo.press(...presses);
     await demo.seePhase(phase);
-    await demo.page.waitForTimeout(COLOUR_FADE_MS);
+    const dismiss = demo.listed('Banners').getByLabel(/^Dismiss/);
+    while (await dismiss.isVisible()) await dismiss.click();
     shots.push(await demo.page.locator('#phone').screenshot());
   }
 
   await demo.fillForm('airport', '2027-01-06T17:30', 10);
   await demo.saveFirstTrip();
-  await shoot('Relax', '5 km further', '+5 min', '+5 min');
-  await shoot('Get ready', '+15 min', '+15 min');
-  await shoot('Leave', '+5 min', '+5 min');
-  await shoot('On my way', 'On my way', '5 km closer', '+1 min');
+  await capture('relax', '5 km further', '+5 min', '+5 min');
+  await capture('getReady', '+15 min', '+15 min');
+  await capture('leave', '+5 min', '+5 min');
+  await capture('onMyWay', 'Drive there', '+5 min');
 
   const images = shots.map(
     shot =>

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import type { VoiceReply, VoiceRequest } from '../../src/api/ports';
 import { nextTimeOfDay } from '../../src/core/time/deadlines';
-import { Buttons, Fieldset, type SectionProps } from './controls';
+import type { SimulationProps } from '../useSimulation';
+import { Buttons, Fieldset } from './controls';
 
-export function SiriSection({ simulation: { phone } }: SectionProps) {
+export function SiriSection({ simulation: { phone } }: SimulationProps) {
   const [place, setPlace] = useState('the airport');
   const [time, setTime] = useState('18:00');
   const [exchange, setExchange] = useState<{
