@@ -1,2 +1,3 @@
 export { MAX_PASTE_LENGTH, parseConfirmation } from './parseConfirmation';
-export type { PasteContext, PasteResult, TextSpan } from './types';
+export type { TextSpan } from './text/spans';
+export type { PasteContext, PasteResult } from './types';

@@ -2,7 +2,7 @@ import { chooseAddress } from './place/chooseAddress';
 import { findAddresses } from './place/findAddresses';
 import { findPlaceName } from './place/findPlaceName';
 import { foldText, rawSpanOf, wordingOf } from './text/foldText';
-import { ADDRESS_MASK, maskSpans, withoutOverlaps } from './text/spans';
+import { maskSpans, withoutOverlaps } from './text/spans';
 import { chooseTime } from './time/chooseTime';
 import { findTimes } from './time/findTimes';
 import type { PasteContext, PasteResult } from './types';
@@ -17,6 +17,7 @@ const shortlist = <T>(choices: T[]) =>
  * Reads the place and the time out of a copied booking confirmation. It finds
  * every candidate and then chooses: a lone one wins unless it is plainly
  * something else, a few signs decide between rivals, and a tie stays blank.
+ * Every rule reads folded text, which has one case and one kind of spacing.
  */
 export function parseConfirmation(
   rawText: string,
@@ -26,15 +27,16 @@ export function parseConfirmation(
   const folded = foldText(isTooLong ? '' : rawText);
 
   const addresses = findAddresses(folded);
-  // Masked, so that "12 May Street" is neither a date nor a place name.
+  // Masked with ¤, so that "12 May Street" is neither a date nor a place name.
   const addressSpans = addresses.flatMap(({ spans }) => spans);
-  const text = maskSpans(folded.lower, addressSpans, ADDRESS_MASK);
+  const text = maskSpans(folded.lower, addressSpans, '¤');
 
   const when = chooseTime(findTimes(text, context), context);
   const where = chooseAddress(text, addresses, when.likeliest);
-  const place = where.chosen ? null : findPlaceName(text);
+  const place = where.hasCandidate ? null : findPlaceName(text);
 
-  const used = [where.chosen?.spans, when.chosen?.spans, place];
+  const placeSpans = place ? [place] : (where.chosen?.spans ?? []);
+  const used = withoutOverlaps([...placeSpans, ...(when.chosen?.spans ?? [])]);
   return {
     rawText,
     address: where.chosen?.wording ?? null,
@@ -43,9 +45,7 @@ export function parseConfirmation(
     searchLine: place && wordingOf(folded, place),
     addressChoices: shortlist(where.choices),
     timeChoices: shortlist(when.choices),
-    highlights: withoutOverlaps(used.flatMap(spans => spans ?? [])).map(span =>
-      rawSpanOf(folded, span),
-    ),
+    highlights: used.map(span => rawSpanOf(folded, span)),
     isTooLong,
   };
 }

@@ -6,9 +6,7 @@ export function rankBySigns<T>(
   candidates: T[],
   signsOf: (candidate: T) => boolean[],
 ): { ranked: T[]; best: T[] } {
-  if (candidates.length < 2) {
-    return { ranked: candidates, best: candidates };
-  }
+  if (candidates.length < 2) return { ranked: candidates, best: candidates };
   const scoreOf = (candidate: T) =>
     signsOf(candidate).reduce((sum, sign) => sum * 2 + Number(sign), 0);
   const scored = candidates

@@ -1,8 +1,4 @@
-/** Offsets into a text. The end is exclusive. */
-export interface TextSpan {
-  start: number;
-  end: number;
-}
+import type { TextSpan } from './text/spans';
 
 export interface PasteContext {
   /** Epoch milliseconds. */

@@ -66,6 +66,7 @@ describe('spellings', () => {
     'tomorrow at ten to 3pm',
     'tomorrow at 14:30 am',
     'tomorrow at 2pm Tokyo time',
+    'tomorrow at 2pm ET sharp',
     'today at 8am',
     'June 31 at 2pm',
     'tomorrow the 10th at 2pm',

@@ -1,14 +1,13 @@
 import { type FoldedText, foldText, wordingOf } from '../text/foldText';
 import { anyOf, finder, matcher } from '../text/patterns';
-import { withoutOverlaps } from '../text/spans';
-import { COMPASS_POINTS, MONTH } from '../text/vocabulary';
-import type { TextSpan } from '../types';
-import { isStreetType, readStreet } from './readStreet';
-import { plainTownEnd, provenTownEnd } from './readTown';
+import { type TextSpan, withoutOverlaps } from '../text/spans';
+import { MONTH } from '../text/vocabulary';
+import { readStreet } from './readStreet';
+import { readTown } from './readTown';
 
 export interface AddressCandidate extends TextSpan {
   wording: string;
-  /** The same for "4 N Elm St" and "4 North Elm Street, Ely". */
+  /** The same for "4 N Elm St" and "4 N. Elm Street, Ely". */
   key: string;
   /** Two when a remark stands between the street and the town. */
   spans: TextSpan[];
@@ -18,60 +17,48 @@ const MAX_ADDRESSES = 100;
 
 const UNIT = anyOf(`
   suite, ste, unit, apt, apartment, flat, floor, level, room, building, bldg`);
+const UNIT_NAME = String.raw`(?:${UNIT}\.? #?|# ?)(?:[a-z]?-?\d[\w-]{0,6}|[a-z])`;
 const NUMBERED_THING = anyOf(String.raw`
-  ${UNIT}, box, order, code, ref, terminal, gate, party of, table for, copyright,
-  ${MONTH}, ${MONTH} \d\d?,?(?= 20\d\d)`);
-const findHouseNumbers = finder`\b(?=[1-9])(?<![$£€#/+]|\w-|\d[:.,]|© |\b${NUMBERED_THING} )\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?)? `;
-const unitAt = matcher`\.?,?\s(?:(?:${UNIT}\.? #?|# ?)(?:[a-z]?-?\d[\w-]{0,6}|[a-z])|\d\d?[a-z]{2} floor)\b`;
-const remarkAt = matcher`,?\s\([^()\n]{1,60}\),?(?=\s)`;
-const findMapQueries = finder`(?:=|/place/)\d+[a-z]?(?:\+|%20)(?<=\bmaps\b\S{1,200})[^&/\s>)]{5,200}`;
-
-const keyOf = (street: string) =>
-  street
-    .split(/[. ]+/)
-    .filter((word, index) => index < 2 || !isStreetType(word))
-    .map(word => (COMPASS_POINTS.has(word) ? word[0] : word))
-    .join(' ');
+  ${UNIT}, box, order, code, ref, terminal, gate, party of, table for,
+  copyright, ${MONTH}(?: \d\d?,?(?= 20\d\d))?`);
+const HOUSE_NUMBER = String.raw`\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?| 1/2)?`;
+const findNumbers = finder`\b(?=[1-9])(?<![$£€#/+]|\w-|\d[:.,]|© )${HOUSE_NUMBER} `;
+const noHouseAt = matcher`(?<=\b${NUMBERED_THING} )`;
+const unitsAt = matcher`(?:\.?,?\s(?:${UNIT_NAME}|\d\d?[a-z]{2} floor)\b){1,2}`;
+const findMapLinks = finder`\bmaps[./?]\S{1,400}`;
 
 function readAddress(folded: FoldedText, number: TextSpan) {
   const text = folded.lower;
-  const street = readStreet(text, number.end);
-  if (!street) {
-    return null;
-  }
-  const unit = unitAt(text, street.end) ?? street;
-  const unitEnd = (unitAt(text, unit.end) ?? unit).end;
-  const remark = remarkAt(text, unitEnd);
-  const townEnd = provenTownEnd(text, remark?.end ?? unitEnd);
-  if (street.needsTown && !townEnd) {
-    return null;
-  }
   const { start } = number;
-  const end = townEnd ?? plainTownEnd(text, unitEnd, 3) ?? unitEnd;
-  const spans = [{ start, end: remark ? unitEnd : end }];
-  if (remark && townEnd) {
-    spans.push({ start: remark.end + 1, end });
-  }
+  const street = !noHouseAt(text, start) && readStreet(text, number.end);
+  if (!street) return null;
+  const unitEnd = (unitsAt(text, street.end) ?? street).end;
+  const town = readTown(text, unitEnd);
+  if (street.needsTown && !town?.isProven) return null;
+
+  const end = town?.end ?? unitEnd;
+  const hasRemark = town && town.start > unitEnd;
+  const spans = hasRemark ? [{ start, end: unitEnd }, town] : [{ start, end }];
   const wording = spans.map(span => wordingOf(folded, span)).join(', ');
-  const key = keyOf(text.slice(start, street.end));
+  const key = text.slice(start, street.end).replace(/\.| \S+$/g, '');
   return { start, end, spans, wording, key };
 }
 
 function writtenAddresses(folded: FoldedText): AddressCandidate[] {
   const found: AddressCandidate[] = [];
-  for (const number of findHouseNumbers(folded.lower)) {
+  for (const number of findNumbers(folded.lower)) {
     const address = readAddress(folded, number);
-    if (address && found.push(address) === MAX_ADDRESSES) {
-      break;
-    }
+    if (address) found.push(address);
+    if (found.length === MAX_ADDRESSES) break;
   }
   return found;
 }
 
 function linkedAddress(folded: FoldedText, { start, end }: TextSpan) {
-  const query = folded.cased.slice(start, end).replace(/^\D+|\+/g, ' ');
+  const link = folded.cased.slice(start, end);
+  const parts = link.replace(/\+/g, ' ').replace(/[=&/]/g, '; ');
   try {
-    const [address] = writtenAddresses(foldText(decodeURIComponent(query)));
+    const [address] = writtenAddresses(foldText(decodeURIComponent(parts)));
     return address ? { ...address, start, end, spans: [{ start, end }] } : [];
   } catch {
     // The link was cut off in the middle of an escape.
@@ -81,7 +68,7 @@ function linkedAddress(folded: FoldedText, { start, end }: TextSpan) {
 
 /** Every street address, written out or in a map link, in text order. */
 export function findAddresses(folded: FoldedText): AddressCandidate[] {
-  const queries = findMapQueries(folded.lower).slice(0, MAX_ADDRESSES);
-  const linked = queries.flatMap(query => linkedAddress(folded, query));
+  const links = findMapLinks(folded.lower).slice(0, MAX_ADDRESSES);
+  const linked = links.flatMap(link => linkedAddress(folded, link));
   return withoutOverlaps([...writtenAddresses(folded), ...linked]);
 }

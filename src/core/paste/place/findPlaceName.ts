@@ -1,7 +1,6 @@
-import { anyOf, finder, matcher, regex } from '../text/patterns';
-import { leadOf } from '../text/sentences';
+import { anyOf, finder, matcher, regex, wordSet } from '../text/patterns';
+import { leadOf, type TextSpan } from '../text/spans';
 import { MONTH, VENUE_TYPES, WEEKDAY } from '../text/vocabulary';
-import type { TextSpan } from '../types';
 import { readName } from './readName';
 import { plainTownEnd, provenTownEnd } from './readTown';
 
@@ -10,48 +9,55 @@ const MAX_NAMES = 200;
 
 const PLACE = anyOf(`
   location, where, venue, place, destination, meeting point, site, branch,
-  clinic, store, restaurant, pick[- ]?up`);
-export const PLACE_LABEL = String.raw`(?:\b${PLACE} ?:|(?:^|\n)${PLACE}(?:\n| -)|📍)`;
+  clinic, centre, center, campus, hospital, store, restaurant, pick[- ]?up`);
+export const PLACE_LABEL = String.raw`(?:\b${PLACE} ?:|(?:^|\n|this )${PLACE}(?:\n| -)|📍)`;
 const findLabels = finder`(?:${PLACE_LABEL}|(?:^|\n)address:)\s*`;
 const findAts = finder`(?:\bat| @) (?=[^\d\s])`;
 const findPhraseStarts = finder`^\s*|\n+|[.!,] |\b(?:in|from|to|with) `;
 const BOOKING = regex`\b${anyOf(`
   appointment, appt, booking, booked, reservation, reserved, confirmed, session,
-  table, class, visit, meet, meeting, see you, pick ?up, today, tomorrow, [ap]m`)}\b`;
+  table, class, visit, meet, meeting, arrive, see you, pick ?up, today,
+  tomorrow, [ap]m, your(?: [a-z-]+){1,3} at`)}\b`;
 
+/** After a label, these are part of the name: "Inn on the Green". */
+const LABELLED_WORDS = wordSet(`
+  the of and & a on at in by off it our my all time bring get go just next`);
 // The name goes to Maps, so it stops before a person, a phone number or a code.
 const TITLE = String.raw`(?:dr|doctor|mrs?|ms|miss|prof)\b`;
-const LONG_FIGURE = String.raw`(?!\d\d?\b(?![ -]\d| ?[ap]\.?m))\S{0,24}\d`;
-const DAY = String.raw`${MONTH}\.? \d|\d+ ${MONTH}\b|${WEEKDAY}(?:(?<=day)|,? (?:at|\d|${MONTH}))`;
-const nameStopAt = matcher`${TITLE}|${LONG_FIGURE}|${DAY}`;
+const SHORT_FIGURE = String.raw`(?:\d{1,3}|[a-z]\d)\b(?![ -]\d| ?[ap]\.?m| hour| min)`;
+const DAY = String.raw`${MONTH}\.? \d|\d+ ${MONTH}\b|${WEEKDAY},? (?:at|\d|${MONTH})`;
+const nameStopAt = matcher`${TITLE}|(?!${SHORT_FIGURE})\S{0,24}\d|${DAY}`;
 /** One name and its region or postcode. MD and PA may follow a person. */
-const JUST_A_TOWN = regex`^, (?!${TITLE})[^\d,\n]+(?:, [a-z ]+)?(?: \d{4,5}|\d\w? \d\w\w)?$(?<! md| pa)`;
-const NO_DESTINATION = regex`^(?:the )?${anyOf(`
+const REGION = String.raw`(?:, [a-z ]+)?(?: \d{4,5}|\d\w? \d\w\w)?(?<! md| pa)`;
+const JUST_A_TOWN = regex`^, (?!${TITLE})[^\d,\n]+${REGION}$`;
+const NO_DESTINATION = regex`^(?:(?:at|in|on|the|our|my) )*${anyOf(`
   online, virtual, remote, video, zoom, (?:microsoft |ms )?teams, google meet,
-  skype, webex, telephone, tb[acd], home, mine, least, most, once, no, some,
-  check-?(?:in|out), (?:front )?(?:desk|door), reception, counter, office, room,
-  .*'s (?:house|place|flat|apartment|office)`)}\b`;
-const FOREIGN_STREET =
-  /^(?:via|calle|rua) |(?:stra(?:ß|ss)e|weg|platz|straat) \d/;
-const foreignTownAt = matcher`, \d{4,5} [a-zß-ž]{3,20}`;
+  skype, webex, telephone, person, tb[acd], mine, least, latest, once, no, same,
+  check-?(?:in|out), (?:front )?(?:desk|door), reception, counter, room, link,
+  (?:home|office|gate|entrance|end)$, .*'s (?:house|place|flat|office)`)}\b`;
+const FOREIGN_STREET = /^(?:via|calle) |(?:stra(?:ß|ss)e|weg|platz) \d/;
+const foreignTownAt = matcher`(?<=\d), \d{4,5} (?:[a-z]{2} )?[a-zß-ž]{3,20}`;
+
+export const namesVenue = (words: string) =>
+  words.split(/[\s,]/).some(word => VENUE_TYPES.has(word));
 
 /** The name at an offset. `isPlace` if it shows by itself that it is one. */
 function nameAt(text: string, start: number, isLabelled: boolean) {
-  const name = readName(text, start, at => nameStopAt(text, at) !== null);
+  const joining = isLabelled ? LABELLED_WORDS : undefined;
+  const name = readName(text, start, nameStopAt, joining);
   const wording = name.words.join(' ');
-  if (!/[a-z]{2}/.test(wording) || NO_DESTINATION.test(wording)) {
-    return [];
-  }
+  if (!/[a-z]{2}/.test(wording) || NO_DESTINATION.test(wording)) return [];
+
   const hasComma = text[name.end] === ',';
   const proven = (hasComma && provenTownEnd(text, name.end)) || name.end;
-  const townEnd = JUST_A_TOWN.test(text.slice(name.end, proven)) && proven;
+  const townEnd = JUST_A_TOWN.test(text.slice(name.end, proven))
+    ? proven
+    : foreignTownAt(text, name.end)?.end;
   // One word after the comma is a town, but two may be a person.
   const wordEnd = hasComma && isLabelled && plainTownEnd(text, name.end, 1);
-  const isForeign = FOREIGN_STREET.test(wording);
-  const foreignEnd = isForeign && foreignTownAt(text, name.end)?.end;
-  const end = townEnd || foreignEnd || wordEnd || name.end;
-  const isVenue = name.words[1] && name.words.some(w => VENUE_TYPES.has(w));
-  const isPlace = Boolean(isVenue || townEnd || isForeign);
+  const end = townEnd || wordEnd || name.end;
+  const isVenue = / [a-z]/.test(wording) && namesVenue(wording);
+  const isPlace = isVenue || Boolean(townEnd) || FOREIGN_STREET.test(wording);
   return end - start > MAX_LENGTH ? [] : [{ start, end, isPlace }];
 }
 

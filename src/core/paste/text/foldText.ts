@@ -1,4 +1,4 @@
-import type { TextSpan } from '../types';
+import type { TextSpan } from './spans';
 
 /** The text with one spelling of each space, line end, dash and apostrophe. */
 export interface FoldedText {
@@ -12,11 +12,8 @@ export interface FoldedText {
 const INVISIBLE = String.raw`\u00ad\u034f\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f\ufeff`;
 // Asterisks are emphasis or bullets in copied mail.
 const SPACING = String.raw`[\s\u0085*${INVISIBLE}]`;
-const QUOTE_MARK = String.raw`(?<=[\r\n> ])>`;
-const UNTIDY_SPACING = new RegExp(
-  String.raw`(?! \w)${SPACING}(?:${SPACING}|${QUOTE_MARK})*`,
-  'g',
-);
+const AND_QUOTE_MARKS = String.raw`(?:${SPACING}|(?<=[\r\n> ])>)*`;
+const UNTIDY_SPACING = new RegExp(`(?! \\w)${SPACING}${AND_QUOTE_MARKS}`, 'g');
 const ONLY_INVISIBLE = new RegExp(`^[${INVISIBLE}]+$`);
 const LINE_END = /\r\n?|[\n\v\f\u0085\u2028\u2029]/g;
 

@@ -1,4 +1,4 @@
-import type { TextSpan } from '../types';
+import type { TextSpan } from './spans';
 
 export interface TextMatch extends TextSpan {
   groups: (string | undefined)[];

@@ -7,7 +7,7 @@ import type { TimeCandidate } from './findTimes';
 const FILLED_DAYS = ['today', 'tomorrow'] as const;
 const CHOICE_WINDOW = 7 * DAY;
 /** Airlines ask for the most. */
-const MAX_EARLY_ARRIVAL = 3 * HOUR;
+const MAX_EARLY_ARRIVAL = 4 * HOUR;
 
 /** The candidate that all the others repeat, as "3:30" repeats "3:30pm". */
 function agreedAmong(rivals: TimeCandidate[]): TimeCandidate | null {
@@ -51,14 +51,11 @@ export function chooseTime(
   const day =
     FILLED_DAYS[localDayAt(instant, timeZone) - localDayAt(now, timeZone)];
   const isFilled = winner && day && instant > now;
-  return {
-    chosen: isFilled ? { instant, day, spans: winner.spans } : null,
-    likeliest: ranked[0] ?? null,
-    // The excluded come last, in case the wording misled.
-    choices: [winner ?? [], ranked, times]
-      .flat()
-      .filter(time => time === winner || time.start !== winner?.start)
-      .flatMap(({ instants }) => instants)
-      .filter(choice => choice > now && choice <= now + CHOICE_WINDOW),
-  };
+  // The excluded come last, in case the wording misled.
+  const others = [...ranked, ...times].filter(t => t.start !== winner?.start);
+  const choices = (winner ? [winner, ...others] : others)
+    .flatMap(({ instants }) => instants)
+    .filter(choice => choice > now && choice <= now + CHOICE_WINDOW);
+  const chosen = isFilled ? { instant, day, spans: winner.spans } : null;
+  return { chosen, choices, likeliest: ranked[0] ?? null };
 }

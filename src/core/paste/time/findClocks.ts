@@ -1,7 +1,6 @@
 import { finder, matcher, regex, type TextMatch } from '../text/patterns';
-import { leadOf, textBetween } from '../text/sentences';
-import { withoutOverlaps } from '../text/spans';
-import type { TextSpan } from '../types';
+import type { TextSpan } from '../text/spans';
+import { leadOf, textBetween, withoutOverlaps } from '../text/spans';
 import { MOVED_FROM } from './roleOf';
 import { zoneAt } from './zones';
 
@@ -14,13 +13,14 @@ export interface ClockMention extends TextSpan {
   isRange?: boolean;
 }
 
-export const NOON = 12 * 60;
+const NOON = 12 * 60;
 
+const IN_WORDS = '(?:past|half|(?:quarter|five|ten|twenty) to) ';
 /** Inside a price, a longer figure, a zone's offset or "ten to 3". */
-const noClockAt = matcher`(?<=[$£€#+]|\d[:.]|(?:utc|gmt) ?-|(?:party of|past|half|(?:quarter|five|ten|twenty) to) )`;
+const noClockAt = matcher`(?<=[$£€#+]|\d[:.]|(?:utc|gmt) ?-|party of |${IN_WORDS})`;
 const INTRO = String.raw`(?:\b(?:at|by|for|from|between|time:?|when:)|@|§[,:]?| -)\s?`;
 const PHRASE_END = String.raw`(?=$|[\n!?;)]|[.,](?!\d)| §| (?:at|on|in|with|for|sharp)\b)`;
-const UP_TO = '(?: ?- ?| (?:to|until|till|and) )';
+const UP_TO = String.raw`(?: ?- ?|\s(?:to:?|until|till|and) )`;
 
 /** Each captures the hour, then the minutes and "a" or "p" if it has them. */
 const FORMS = [
@@ -34,12 +34,12 @@ const FORMS = [
   finder`\b(\d\d?)\.(\d\d)\b(?<=(?:${INTRO}|\d-)[\d.]+)(?![.,]\d|%| each| per)`,
   finder`\b(\d\d?)\.(\d\d)(?= §| on §|${UP_TO}\d)`,
   // at 5, at 1430
-  finder`\b(\d\d?)(?<=(?:\bat |@ ?)\d+)((?<=\d\d)\d\d)?${PHRASE_END}`,
+  finder`\b(\d\d?)(?<=(?:\bat |arrive by |@ ?)\d+)((?<=\d\d)\d\d)?${PHRASE_END}`,
   // 5 o'clock, and the 5 of 5-6pm
   finder`\b(\d\d?)(?: ?o'?clock|(?=${UP_TO}[\d:.]{1,5} ?[ap]\.?m\b))`,
   finder`\b(?:12(?:[:.]00)? ?)?(?:noon|midday)\b`,
 ];
-const RANGE_GAP = regex`^\.?${UP_TO}$`;
+const RANGE_GAP = regex`^\.?${UP_TO}(?:(?:the )?§[§, ]*)?$`;
 const OPENS_RANGE = regex`${INTRO}$`;
 
 function readClock(text: string, { start, end, groups }: TextMatch) {
@@ -58,24 +58,21 @@ function readClock(text: string, { start, end, groups }: TextMatch) {
   const suffix = zoneAt(text, end);
   const zone = suffix?.name;
   const clock = { start, end: suffix?.end ?? end, minutes, zone, isDoubtful };
-  return hour < 24 && Number(minute) < 60 ? [clock] : [];
+  return hour < 24 && Number(minute) < 60 ? clock : null;
 }
 
 /** The start of the range that two clocks make, or null if they make none. */
 function readRange(text: string, from: ClockMention, to: ClockMention) {
   const gap = textBetween(text, from, to);
+  if (!RANGE_GAP.test(gap)) return null;
   const lead = leadOf(text, from);
   const isList = gap.includes('and') && !lead.endsWith('between ');
-  if (!RANGE_GAP.test(gap) || isList || MOVED_FROM.test(lead)) {
-    return null;
-  }
+  if (isList || MOVED_FROM.test(lead)) return null;
   const range = { ...from, end: to.end, isRange: true };
   range.zone ??= to.zone;
   const [finish = 0] = to.minutes;
   const earlier = from.minutes.filter(minute => minute < finish);
-  if (to.minutes.length === 1 && earlier.length > 0) {
-    range.minutes = earlier.slice(-1);
-  }
+  if (!to.minutes[1] && earlier.length > 0) range.minutes = earlier.slice(-1);
   // The 2 of "Bay 2 - 4pm" may be no hour.
   if (from.end - from.start <= 2 && gap === ' - ' && !OPENS_RANGE.test(lead)) {
     return { ...range, minutes: [finish, ...range.minutes], isDoubtful: true };
@@ -88,14 +85,13 @@ export function findClocks(text: string): ClockMention[] {
   const found = FORMS.flatMap(find => find(text));
   const matches = withoutOverlaps(found.filter(m => !noClockAt(text, m.start)));
   const clocks: ClockMention[] = [];
-  for (const clock of matches.flatMap(match => readClock(text, match))) {
-    const last = clocks[clocks.length - 1];
+  for (const match of matches) {
+    const clock = readClock(text, match);
+    const last = clocks.at(-1);
+    if (!clock || clock.start < (last?.end ?? 0)) continue;
     const range = last && readRange(text, last, clock);
-    if (range) {
-      clocks[clocks.length - 1] = range;
-    } else if (clock.start >= (last?.end ?? 0)) {
-      clocks.push(clock);
-    }
+    if (range) clocks.pop();
+    clocks.push(range ?? clock);
   }
   return clocks;
 }

@@ -1,8 +1,7 @@
 import { DAY } from '../../time/units';
 import { finder, type TextMatch } from '../text/patterns';
-import { withoutOverlaps } from '../text/spans';
+import { type TextSpan, withoutOverlaps } from '../text/spans';
 import { MONTH, WEEKDAY } from '../text/vocabulary';
-import type { TextSpan } from '../types';
 
 export interface DayMention extends TextSpan {
   kind: 'date' | 'relative' | 'weekday' | 'vague';
@@ -24,17 +23,21 @@ const YEAR = String.raw`(?:(?:\.?,? |[-/]?)((?:19|20)\d\d|(?<!, )[23]\d)${NO_CLO
 // A wrapped line may split "9 June", but "Guests: 2" above "June 9" is no date.
 const GAP = String.raw`(?: of |[ /-]?|\n(?![a-z.]+ \d\d?\b))`;
 const PART = '(?: (?:morning|afternoon|evening|night))';
+const TOMORROW = `(?:tomorrow|tmrw?|tmw)${PART}?`;
+const LATER = 'next week|(?:weeks?|days) (?:from )?(?:today|tomorrow)';
 /** "Sun Valley", "sat nav" */
 const NO_WEEKDAY = String.raw`s(?:un|at)(?!${PART}| (?:at|from|the|to|${MONTH})\b) [a-z]`;
 
 const findDayMonth = finder`${START}${ORDINAL}${GAP}(${MONTH})(?![a-z])${YEAR}`;
 const findMonthDay = finder`\b(${MONTH})(?:\.?\s?|-| the )${ORDINAL}${NO_CLOCK}${YEAR}`;
 const findYearFirst = finder`\b(20\d\d)[-/.](\d\d?)[-/.](\d\d?)(?:t(?=\d)|\b)`;
-const findFigures = finder`${START}(?!24/7[^/])(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d)|(?<=/\d\d?))${NO_CLOCK}`;
-const findRelative = finder`\b(?:today|tonight|this${PART}|(yesterday)|(tomorrow|tmrw?|tmw)${PART}?)\b`;
+/** With no year, only a slash makes a date. */
+const FIGURES = String.raw`(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d)|(?<=/\d\d?))`;
+const findFigures = finder`${START}(?!24/7[^/])${FIGURES}${NO_CLOCK}`;
+const findRelative = finder`\b(?:today|tonight|this${PART}|(yesterday)|(${TOMORROW}))\b`;
 const findWeekdays = finder`\b(?!${NO_WEEKDAY})(${WEEKDAY})\b(?:${PART}|(?<!day)\.)?`;
 const findDaysOfMonth = finder`\bthe (\d\d?)(?:st|nd|rd|th)\b(?! (?!at |from )[a-z])`;
-const findLater = finder`\b(?:(day after tomorrow)|next week|(?:weeks?|days) (?:from )?(?:today|tomorrow))`;
+const findLater = finder`\b(?:(day after tomorrow)|${LATER})`;
 
 /** Every mention of a day, in text order. `today` counts days since 1970. */
 export function findDays(text: string, today: number, locale: string) {
@@ -83,23 +86,4 @@ export function findDays(text: string, today: number, locale: string) {
   );
   add('vague', findLater, ([afterTomorrow]) => (afterTomorrow ? [2] : []));
   return withoutOverlaps(found);
-}
-
-/**
- * The days that the mentions could mean together. A date beats "tomorrow",
- * which may have been written yesterday. A weekday only confirms or refutes.
- */
-export function resolveDay(mentions: DayMention[]) {
-  const isDated = mentions.some(({ kind }) => kind === 'date');
-  const named = mentions
-    .filter(({ kind }) => kind === (isDated ? 'date' : 'relative'))
-    .flatMap(({ readings }) => readings);
-  const allows = ({ kind, readings }: DayMention, day: number) =>
-    kind === 'weekday'
-      ? readings.some(reading => (reading - day) % 7 === 0)
-      : kind !== 'vague' || readings.includes(day);
-  const agreed = named.filter(day => mentions.every(each => allows(each, day)));
-  const possible = agreed.length ? agreed : mentions.flatMap(m => m.readings);
-  const readings = [...new Set(possible)];
-  return { readings, isDated, isSure: new Set(agreed).size === 1 };
 }

@@ -1,13 +1,14 @@
 import { instantsShowing, localDayAt } from '../../time/zone';
 import { MAX_MATCHES } from '../text/patterns';
-import { leadOf, textBefore, trailOf } from '../text/sentences';
-import { DAY_MASK, maskSpans } from '../text/spans';
-import type { PasteContext, TextSpan } from '../types';
+import { maskSpans, textBefore, type TextSpan } from '../text/spans';
+import type { PasteContext } from '../types';
 import { findClocks } from './findClocks';
-import { type DayMention, findDays, resolveDay } from './findDays';
+import { type DayMention, findDays } from './findDays';
+import { isCalledOff } from './isCalledOff';
 import { pairWithDays } from './pairWithDays';
+import { readDay } from './readDay';
 import { readHour } from './readHour';
-import { isCalledOff, roleOf, type TimeRole } from './roleOf';
+import { roleOf, type TimeRole } from './roleOf';
 import { declaredZone, shiftFrom } from './zones';
 
 export interface TimeCandidate extends TextSpan {
@@ -22,78 +23,60 @@ export interface TimeCandidate extends TextSpan {
 
 const HEADS_MESSAGE = /(?:^|\n)[^\w\n]*(?:(?:sent|received|date|on)\W+){0,2}$/;
 
+const isOldDate = ({ kind, readings }: DayMention) =>
+  kind === 'date' && readings.every(days => days <= 0);
+
+const EPOCH = { year: 1970, month: 1, day: 1, hour: 0 };
+const instantsAt = (days: number, minute: number, zone: string) =>
+  instantsShowing({ ...EPOCH, day: EPOCH.day + days, minute }, zone);
+
 /** Every time in the text, with its day. */
 export function findTimes(source: string, context: PasteContext) {
   const { now, timeZone, locale } = context;
   const today = localDayAt(now, timeZone);
   const allDays = findDays(source, today, locale);
-  const text = maskSpans(source, allDays, DAY_MASK);
+  const text = maskSpans(source, allDays, '§');
   const clocks = findClocks(text);
-  if (!clocks[0] || Math.max(allDays.length, clocks.length) >= MAX_MATCHES) {
-    return [];
-  }
+  if (Math.max(allDays.length, clocks.length) >= MAX_MATCHES) return [];
+
   const { phrases, stated } = pairWithDays(text, clocks, allDays);
   const isOff = isCalledOff(text);
-  const textZone = declaredZone(text);
-  const statedDays = resolveDay(stated).readings;
-  const sentOn = allDays
+  const times = phrases
+    .map(phrase => ({ phrase, role: roleOf(text, phrase, isOff) }))
+    .filter(({ phrase, role }) => phrase.days[0] || role !== 'excluded');
+  // "Please arrive by 2:15" is on the day of the booking.
+  const booking = times.find(t => t.phrase.days[0] && t.role !== 'excluded');
+  const bookingDays = booking?.phrase.days ?? stated;
+  const stamp = allDays
     .filter(({ readings }) => readings.every(days => days < 0))
-    .find(day => HEADS_MESSAGE.test(textBefore(text, day)))?.readings[0];
+    .find(day => HEADS_MESSAGE.test(textBefore(text, day)));
+  const textZone = declaredZone(text);
 
-  /** "Tomorrow" is in doubt if the message is old, or states another day. */
-  function readDay(mentions: DayMention[]) {
-    const day = resolveDay(mentions);
-    const [said = 0] = day.readings;
-    const others = sentOn ? [sentOn + said] : statedDays;
-    if (day.isSure && !day.isDated && others.length && !others.includes(said)) {
-      return { readings: [...others, said], isSure: false };
-    }
-    return mentions[0] ? day : { readings: [0, 1], isSure: false };
-  }
-
-  const instantsAt = (daysAhead: number, minute: number) =>
-    instantsShowing(
-      { year: 1970, month: 1, day: 1 + today + daysAhead, hour: 0, minute },
-      timeZone,
-    );
-
-  const roles = phrases.map(phrase => roleOf(text, phrase, isOff));
-  // "Please arrive by 2:15" is on the day of the booking before it, or the first.
-  const first = phrases.find((p, i) => p.days[0] && roles[i] !== 'excluded');
-  let bookingDays = first?.days ?? stated;
-  return phrases.flatMap((phrase, index): TimeCandidate[] => {
+  return times.map(({ phrase, role }): TimeCandidate => {
     const { start, end, clock } = phrase;
-    const role = roles[index] ?? 'bare';
     const hasOwnDay = phrase.days.length > 0;
-    if (role === 'excluded' && !hasOwnDay) {
-      return [];
-    }
     const borrowed = role === 'arrival' ? bookingDays : stated;
     const days = hasOwnDay ? phrase.days : borrowed;
-    bookingDays = hasOwnDay && role !== 'excluded' ? days : bookingDays;
-
-    const day = readDay(days);
-    const hour = readHour(clock, {
-      day: days.map(each => source.slice(each.start, each.end)).join(' '),
-      before: leadOf(text, phrase),
-      after: trailOf(text, clock),
-    });
-    const readings = day.readings.flatMap(daysAhead =>
-      hour.minutes.map(minute => instantsAt(daysAhead, minute)),
+    const rivals = stated.filter(
+      other => other.start > end && (role === 'bare' || isOldDate(other)),
     );
+    const day = readDay(days, stamp, rivals);
+    const dayWords = days.map(each => source.slice(each.start, each.end));
+    const hour = readHour(text, clock, dayWords.join(' '));
+    const written = day.readings.flatMap(ahead =>
+      hour.minutes.flatMap(m => instantsAt(today + ahead, m, timeZone)),
+    );
+
     const zone = clock.zone ?? textZone;
-    const shift = zone ? shiftFrom(zone, readings[0]?.[0] ?? now, timeZone) : 0;
+    const shift = zone ? shiftFrom(zone, written[0] ?? now, timeZone) : 0;
+    const converted = shift ? written.map(instant => instant + shift) : [];
     // Also as written, since senders often have the wrong zone set.
-    const written = readings.flat();
-    const instants = [
-      ...(shift ? written.map(t => t + shift) : []),
-      ...written,
-    ];
+    const instants = [...converted, ...written];
     // Daylight saving skips one hour and repeats another.
-    const isLocal = shift === 0 && readings[0]?.length === 1;
+    const isLocal = shift === 0 && written.length === hour.minutes.length;
     const hasDay = day.isSure && (hasOwnDay || role !== 'bare');
     const isSure = hasDay && hour.isSure && isLocal;
     const spans = [{ start, end }, ...days];
-    return [{ start, end, role, instants, isSure, hasOwnDay, spans }];
+    return { start, end, role, instants, isSure, hasOwnDay, spans };
   });
 }

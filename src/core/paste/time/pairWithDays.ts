@@ -1,6 +1,6 @@
 import { anyOf, regex } from '../text/patterns';
-import { inOneSentence, leadOf, textBetween } from '../text/sentences';
-import type { TextSpan } from '../types';
+import type { TextSpan } from '../text/spans';
+import { inOneSentence, leadOf, textBetween } from '../text/spans';
 import type { ClockMention } from './findClocks';
 import type { DayMention } from './findDays';
 import { isAside } from './roleOf';
@@ -20,17 +20,28 @@ const FILLER = anyOf(`
   at, on, or, from, between, by, for, around, starts?, starting, (?:[a-z]+ )?time`);
 const TOUCHING = regex`^(?!\n{3})(?:\.(?=,| on | §| $))?${MARKS}(?:${FILLER}\b${MARKS}){0,3}$`;
 const STATES_THE_DAY = regex`(?::|\b${anyOf(`
-  is, are, for, see you,
-  (?:appointment|reservation|your (?:table|booking|visit))[^,]*`)}(?: on)?) [^\w\n]*$`;
+  is, are, for, on, see you,
+  (?:appointment|reservation|your (?:table|booking|visit))[^,]*`)}) [^\w\n]*$`;
 
 /** Whether the day is said to be the booking's, unlike "call us today". */
 function isStated(text: string, day: DayMention): boolean {
   const lead = leadOf(text, day);
-  // A day may head a line, but not as in "Sun Valley" or "Today's special".
+  if (!/^\W*$|\n$/.test(lead)) return STATES_THE_DAY.test(lead);
+  // A day may head a line, but not as in "Friday Club" or "Today's special".
   const asHeading = day.kind === 'weekday' ? /^,? §/ : /^(?!'| (?!is )[a-z])/;
-  return /^\W*$|\n$/.test(lead)
-    ? asHeading.test(text.slice(day.end, day.end + 4))
-    : STATES_THE_DAY.test(lead);
+  return asHeading.test(text.slice(day.end, day.end + 4));
+}
+
+/** Which of the clocks on either side of a day touches it. */
+function ownerOf(text: string, day: DayMention, around: TimePhrase[]) {
+  const touching = around.filter(({ clock }) =>
+    TOUCHING.test(textBetween(text, day, clock)),
+  );
+  const beside = touching.filter(p => inOneSentence(text, day, p.clock));
+  // A clock that has its day takes no second one from the next sentence.
+  const isOpen = ({ start, clock }: TimePhrase) =>
+    start === clock.start || day.start < clock.start;
+  return beside.find(isOpen) ?? beside[0] ?? touching.find(isOpen);
 }
 
 /** Gives each clock its days. `stated` are the booking's, but beside no clock. */
@@ -45,30 +56,19 @@ export function pairWithDays(
   const stated: DayMention[] = [];
   let next = 0;
   for (const day of days) {
-    while ((clocks[next]?.start ?? Infinity) < day.start) {
-      next++;
-    }
+    while ((clocks[next]?.start ?? Infinity) < day.start) next++;
+    // The day on which a range ends says nothing about its start.
+    if (day.start < (clocks[next - 1]?.end ?? 0)) continue;
     const around = phrases.slice(Math.max(0, next - 1), next + 1);
-    const beside = around.filter(({ clock }) =>
-      inOneSentence(text, day, clock),
-    );
-    const touching = around.filter(({ clock }) =>
-      TOUCHING.test(textBetween(text, day, clock)),
-    );
-    // A clock that has its day takes no second one from the next sentence.
-    const isOpen = (phrase: TimePhrase) =>
-      phrase.start === phrase.clock.start || day.start < phrase.clock.start;
-    const owner =
-      touching.find(phrase => beside.includes(phrase) && isOpen(phrase)) ??
-      touching.find(phrase => beside.includes(phrase) || isOpen(phrase));
+    const owner = ownerOf(text, day, around);
     if (owner) {
       owner.days.push(day);
       owner.start = Math.min(owner.start, day.start);
       owner.end = Math.max(owner.end, day.end);
-    } else if (beside[0] && !isAside(text, day)) {
+    } else if (!isAside(text, day)) {
+      const beside = around.filter(p => inOneSentence(text, day, p.clock));
       beside.forEach(phrase => phrase.nearby.push(day));
-    } else if (isStated(text, day) && !isAside(text, day)) {
-      stated.push(day);
+      if (!beside[0] && isStated(text, day)) stated.push(day);
     }
   }
 
@@ -82,7 +82,7 @@ export function pairWithDays(
       phrase.days = nearby[0] ? nearby : (sibling?.days ?? []);
     } else if (!own.some(({ kind }) => kind === 'date')) {
       // "Tomorrow at 1pm is your session (23 October)" is on that date.
-      own.push(...nearby.filter(({ kind }) => kind !== own[0]?.kind));
+      own.push(...nearby.filter(({ kind }) => kind === 'date'));
     }
   });
   return { phrases, stated: stated.slice(0, MAX_STATED_DAYS) };

@@ -1,37 +1,38 @@
-import { type ClockMention, NOON } from './findClocks';
+import { regex } from '../text/patterns';
+import { leadOf, trailOf } from '../text/spans';
+import type { ClockMention } from './findClocks';
 
-const HALF_AFTER_CLOCK =
-  /^[ §]+(?:in the (?:morning|afternoon|evening)|at night)/;
-const EVENING_OUT =
-  /\b(?:dinner|supper|drinks|concert|gig|flight|party(?! of))\b/;
+const PART_OF_DAY = regex`^[ §]+(?:in the (?:morning|afternoon|evening)|at night(?! \w))`;
+const MEAL = '(?:dinner|supper|drinks)';
+/** Tells "dinner at" and "dinner is" from "dinner jacket". */
+const AS_OCCASION = String.raw`(?:\W+§|:| (?:is|at|for|with|on|starts|booked|reservation)\b)`;
+const EVENING_OUT = regex`\b(?:${MEAL}|concert|gig)${AS_OCCASION}`;
 /** As likely at 9 in the evening as at 9 in the morning, but seldom later. */
-const EARLY_EVENING_OUT = /\b(?:table|reservation|party|show|film|movie)\b/;
+const EARLY_EVENING_OUT = regex`\b(?:table|reservation|party|show|film|movie)${AS_OCCASION}`;
+const FOR_A_MEAL = regex`^[ §]+for ${MEAL}`;
 
-/** Settles am or pm, from the words of the clock's day and those around it. */
-export function readHour(
-  { minutes, isDoubtful }: ClockMention,
-  words: { day: string; before: string; after: string },
-): { minutes: number[]; isSure: boolean } {
+const surely = (minute: number) => ({ minutes: [minute], isSure: true });
+
+/** Settles am or pm. Only a word attached to the clock or its day can say which. */
+export function readHour(text: string, clock: ClockMention, dayWords: string) {
+  const { minutes } = clock;
   const [first = 0, second] = minutes;
   const hour = Math.floor(first / 60);
-  const attached = words.day + (HALF_AFTER_CLOCK.exec(words.after)?.[0] ?? '');
+  const trail = trailOf(text, clock);
+  const attached = dayWords + (PART_OF_DAY.exec(trail)?.[0] ?? '');
   // "Tonight at 1" and "tonight at 12" are on the next calendar day.
-  const isSmallHour = second === undefined ? first < NOON + 60 : hour < 4;
-  if (isDoubtful || (isSmallHour && /night|nite/.test(attached))) {
+  const isSmallHour = second === undefined ? hour <= 12 : hour < 4;
+  if (clock.isDoubtful || (isSmallHour && attached.includes('night'))) {
     return { minutes, isSure: false };
   }
-  if (second === undefined || attached.includes('morning')) {
-    return { minutes: [first], isSure: true };
-  }
-  if (/afternoon|evening|night|nite/.test(attached)) {
-    return { minutes: [second], isSure: true };
-  }
+  if (!second || attached.includes('morning')) return surely(first);
+  if (/afternoon|evening|night/.test(attached)) return surely(second);
   // 10:30 is in the morning for nearly every booking, and 7:30 is anyone's guess.
-  const occasion =
-    words.before + (/^[ §]+for .{0,20}/.exec(words.after)?.[0] ?? '');
+  const lead = leadOf(text, clock);
   const mayBeEvening =
-    EVENING_OUT.test(occasion) ||
-    (hour <= 9 && EARLY_EVENING_OUT.test(occasion));
+    EVENING_OUT.test(lead) ||
+    FOR_A_MEAL.test(trail) ||
+    (hour <= 9 && EARLY_EVENING_OUT.test(lead));
   return {
     minutes: mayBeEvening || hour < 7 ? [second, first] : minutes,
     isSure: hour >= 9 && !mayBeEvening,

@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE } from '../../time/units';
 import { offsetAt } from '../../time/zone';
-import { finder, matcher } from '../text/patterns';
+import { finder, matcher, wordSet } from '../text/patterns';
 
 /** People write EST all year round, so a name stands for its region. */
-const ZONE_NAMES = Object.entries({
+const ZONES = Object.entries({
   'America/New_York': 'eastern|et|est|edt',
   'America/Chicago': 'central|ct|cst|cdt',
   'America/Denver': 'mountain|mt|mst|mdt',
@@ -21,34 +21,39 @@ const ZONE_NAMES = Object.entries({
   'Australia/Sydney': 'australian eastern|aest|aedt',
   'Australia/Brisbane': 'aest',
   'Pacific/Auckland': 'nzt|nzst|nzdt',
-});
+}).map(([id, names]) => ({ id, names: names.split('|') }));
+const zonesNamed = (name: string) =>
+  ZONES.filter(z => z.names.includes(name) || z.id.toLowerCase() === name);
 /** Known only to be zones, which is enough to leave their times blank. */
-const OTHER_NAMES = 'nst|ndt|eet|eest|msk|gst|sast|jst|kst';
-const ALL_NAMES = `|${ZONE_NAMES.map(zone => zone[1]).join('|')}|${OTHER_NAMES}|`;
+const OTHER_NAMES = wordSet('nst ndt eet eest msk gst sast jst kst');
 
 const GAP = String.raw`(?:(?<=\.m)\.)?,? ?\(?`;
 const OFFSET = String.raw`[+-]\d[\d:]*\b`;
-/** "UTC-5", and a calendar's "(UTC-06:00) Central Time" or list of cities. */
-const FROM_UTC = String.raw`(?:utc|gmt) ?${OFFSET}(?:\) (?:[a-z ]{2,25} time|\w+, [\w, ]+))?`;
+/** Calendars write "(UTC-06:00) Central Time", or a list of cities. */
+const REGION = String.raw`\) (?:[a-z ]{2,25} time|\w+, [\w, ]+|london)`;
+const FROM_UTC = `(?:utc|gmt) ?${OFFSET}(?:${REGION})?`;
 const ISO_OFFSET = String.raw`(?<=:\d\d:\d\d|\.000|\d(?=\+))[+-]\d\d:?\d\d(?!:)`;
 const IANA = '(?:america|europe|asia|africa|australia|pacific)/[a-z_/]+';
 const formalZoneAt = matcher`${GAP}(${FROM_UTC}|${ISO_OFFSET}|${IANA})`;
-const wordAt = matcher`${GAP}((?:new |australian )?[a-z]+(?: european)?)((?: standard| daylight| summer)? time\b(?!:))?`;
+const TIME = String.raw`(?: standard| daylight| summer)? time\b(?!:)`;
+const NAME = '(?:new |australian )?[a-z]+(?: european)?';
+const wordAt = matcher`${GAP}(?!ct scan|pt (?:session|app))(${NAME})(${TIME})?`;
 const NO_CITY = /^(?:local|start|arrival|appointment|your|the|on|this|any)$/;
-const findZoneNotes = finder`\btime ?zone:?\s|\btimes (?:are |shown |in )*|[(\n](?=[a-z ]{2,25} time\b|utc|gmt|\w+/)`;
+const ZONE_LINE = String.raw`[(\n](?=[a-z ]{2,25} time\b|utc|gmt|\w+/)`;
+const findZoneNotes = finder`\btime ?zone:?\s|\btimes (?:are |shown |in )*|${ZONE_LINE}`;
 
 /** The zone written at an offset. "Tokyo time" counts, though it is not known. */
 export function zoneAt(text: string, offset: number) {
   const formal = formalZoneAt(text, offset);
   const { end = offset, groups = [] } = formal ?? wordAt(text, offset) ?? {};
   const [name = '', saysTime] = groups;
-  const isKnown = formal !== null || ALL_NAMES.includes(`|${name}|`);
+  const isKnown = formal || zonesNamed(name)[0] || OTHER_NAMES.has(name);
   // "2pm Central Library" names no zone.
-  const goesOn = /^ (?!at |on )\w/.test(text.slice(end, end + 4));
+  const goesOn = /^ (?!at |on )[a-z]/.test(text.slice(end, end + 4));
   const isZone = isKnown
     ? formal || saysTime || name.length <= 4 || !goesOn
     : saysTime && !goesOn && !NO_CITY.test(name);
-  return isZone ? { name, end, isKnown } : null;
+  return isZone ? { name, end, isKnown: Boolean(isKnown) } : null;
 }
 
 /** The zone that the text declares for all of its times. */
@@ -63,9 +68,7 @@ export function shiftFrom(zone: string, instant: number, phoneZone: string) {
   // Calendars print the winter offset all year, so the name after it counts.
   const name = zone.replace(/^.*\) |( standard| daylight| summer)? time$/g, '');
   const city = phoneZone.toLowerCase().replace(/^.*\//, '');
-  const offsets = ZONE_NAMES.filter(([id, names]) =>
-    `|${id.toLowerCase()}|${names}|`.includes(`|${name}|`),
-  ).map(([id]) => offsetAt(instant, id));
+  const offsets = zonesNamed(name).map(({ id }) => offsetAt(instant, id));
   const [, sign, hours, minutes = 0] =
     /([+-])(\d\d?):?(\d\d)?/.exec(zone) ?? [];
   const isWinter = own <= offsetAt(instant + 182 * DAY, phoneZone);
