@@ -109,6 +109,15 @@ test('at the destination, it says that the trip has ended', async () => {
   expect(app.look.history).toEqual(['arrived']);
 });
 
+test('at the destination with no position, it says only what it last saw', async () => {
+  const app = await locked(...driving(0, 30, 20000, 0));
+  app.phone.positioning.hasReception = false;
+  await app.advanceTo(42);
+  expect(await onMyWay(app)).toMatch(
+    /^You were last seen at Riverton Airport\. Can't find your position\./,
+  );
+});
+
 test('the way back from a walk is said to be by car', async () => {
   const app = await opened({ at: 0, away: 0 });
   await app.outcomeOf(

@@ -23,7 +23,8 @@ function cardSentences(trip: RunningTrip, { regional }: Snapshot, now: number) {
   const moment = (instant: number) => momentText(instant, now, regional);
   const name = trip.destinationName;
   const deadline = moment(trip.deadline);
-  if (isWaitingThere(trip)) return [`You are already at ${name}.`];
+  // With a position, "on my way" there would have ended the trip.
+  if (isWaitingThere(trip)) return [`You were last seen at ${name}.`];
 
   // The way back to a spot is often walked, which the drive time knows nothing of.
   const isReturn = trip.createdVia === 'returnHere';

@@ -33,7 +33,9 @@ function DetailRow({
         <AppIcon name={icon} />
         <AppText color={appColors.textSecondary}>{label}</AppText>
       </View>
-      <AppText variant="bodyLargeBold">{value}</AppText>
+      <AppText variant="bodyLargeBold" style={styles.value}>
+        {value}
+      </AppText>
     </View>
   );
 }
@@ -94,6 +96,7 @@ export function TripDetails({
     );
   return (
     <>
+      {isAlarmSet && <DetailRow icon="clock" label="Alarm" value="Set" />}
       {isWaitingThere(trip) ? (
         <AppText color={appColors.textSecondary}>
           The trip keeps running in case you drive off again, and ends by itself
@@ -108,7 +111,6 @@ export function TripDetails({
         value={minutesText(trip.bufferMin)}
       />
       <DetailRow icon="flag" label="Arrive by" value={moment(trip.deadline)} />
-      {isAlarmSet && <DetailRow icon="clock" label="Alarm" value="Set" />}
       <View style={styles.footnotes}>
         <TrafficStatus trip={trip} failure={failure} regional={regional} />
         {!!trip.destinationAddress && (
@@ -130,6 +132,7 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.list },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   footnotes: {
     gap: space.xs,
     marginTop: space.xs,
