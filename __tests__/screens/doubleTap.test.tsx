@@ -59,6 +59,7 @@ describe.each([120, 250])('a second tap after %i ms', gap => {
 test('an impatient tap just as a slow save ends misses "On my way"', async () => {
   const app = await filledForm();
   await app.live({ at: 0, delaySec: 3 });
+  await app.type('Parking buffer (min)', '5');
   await tap(app, control('Save'), SPOT);
   await wait(3000);
   expectText('Save');

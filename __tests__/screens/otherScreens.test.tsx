@@ -49,6 +49,20 @@ describe('history', () => {
     expectText('Leave at 10:00 tomorrow');
   });
 
+  test('repeat straight after an early arrival offers tomorrow', async () => {
+    const app = await shown(
+      SAVE,
+      { at: 60, do: 'onMyWay' },
+      { at: 90, away: 0 },
+    );
+    expect(app.look.history).toEqual(['arrived']);
+    await app.press('History');
+    await app.after(() => entry().props.onClick({}));
+    expectText('10:40 tomorrow');
+    await app.press('Save');
+    expect(app.look.leaveAlertAt).toBe(1440 + 60);
+  });
+
   test('VoiceOver can delete an entry', async () => {
     const app = await shown(SAVE, { at: 1, do: 'cancel' });
     await app.press('History');

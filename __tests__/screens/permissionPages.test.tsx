@@ -51,3 +51,15 @@ test('the form can be swiped away again when it returns after a refusal', async 
   expect(screen.getByLabelText('Starting from')).toBeOnTheScreen();
   expect(topScreen()).toHaveProp('gestureEnabled', true);
 });
+
+test('Always is still asked for after the app was closed on its page', async () => {
+  const app = await firstSave();
+  await app.press('Continue');
+  expectText('Keep up while locked');
+  await screen.unmount();
+  await app.steps({ at: 0, app: 'kill' });
+  await app.show();
+  await app.fillForm();
+  await app.press('Save');
+  expectText('Keep up while locked');
+});

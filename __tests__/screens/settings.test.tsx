@@ -50,6 +50,14 @@ test('permissions can be given before any trip, as Siri needs', async () => {
   expectNoText('Ask for permission');
 });
 
+test('Always can be asked for once, if it never was', async () => {
+  const app = await shown({ at: 0, location: 'whileInUse' });
+  app.phone.permissions.allows.always = false;
+  await app.press('Settings');
+  await app.press('Ask for permission');
+  expectNoText('Ask for permission');
+});
+
 test('deleting all history asks first and leaves the running trip', async () => {
   const app = await shown(SAVE, SAVE);
   await app.press('Settings');

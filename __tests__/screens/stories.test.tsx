@@ -30,7 +30,7 @@ test.each(stories)(
     )) {
       expect(control['aria-label'] ?? control.accessibilityLabel).toMatch(/\w/);
       expect(type === 'TextInput' ? 'textbox' : control.role).toMatch(
-        /^(button|radio|checkbox|textbox)$/,
+        /^(button|radio|checkbox|switch|textbox)$/,
       );
       expect(
         StyleSheet.flatten(control.style).minHeight,

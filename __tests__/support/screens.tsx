@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
-import { TestPhone } from './trips';
+import { SAVE, TestPhone } from './trips';
 
 beforeEach(() =>
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }),
@@ -15,7 +15,8 @@ export class ScreenPhone extends TestPhone {
       await change();
       await this.settle();
     });
-    for (const ms of [0, 1000]) {
+    // A tick of the clock may start a pause of its own.
+    for (const ms of [0, 1000, 1000]) {
       await act(async () => {
         jest.advanceTimersByTime(ms);
         await this.settle();
@@ -73,6 +74,23 @@ export class ScreenPhone extends TestPhone {
 
 export const shown = (...steps) => new ScreenPhone().show(...steps);
 
+/** A trip to the airport, cancelled at once, so that History has it. */
+export const PAST_TRIP = [SAVE, { at: 0, do: 'cancel' }];
+
+export function shownWith(permissions, ...steps) {
+  const app = new ScreenPhone();
+  app.phone.permissions.set(permissions);
+  return app.show(...steps);
+}
+
+/** The places on offer under a field, by name. */
+export const listedPlaces = () =>
+  screen
+    .queryAllByRole('button', { name: /^[^,]+, \d+ .*, Riverton$/ })
+    .map(row => row.props.accessibilityLabel.split(',')[0]);
+
+export const expectValue = (label, value) =>
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(value);
 export const expectText = text =>
   expect(screen.getByText(text)).toBeOnTheScreen();
 export const expectNoText = text => expect(screen.queryByText(text)).toBeNull();

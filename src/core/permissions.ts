@@ -1,4 +1,9 @@
-import type { PermissionStatus, PermissionStep, Settings } from './model';
+import type {
+  PermissionStatus,
+  PermissionStep,
+  RunningTrip,
+  Settings,
+} from './model';
 
 export const isLocationAllowed = (status: PermissionStatus | null) =>
   status?.location === 'always' || status?.location === 'whileInUse';
@@ -24,6 +29,20 @@ export function nextPermissionStep(
   const steps = Object.keys(isOpen) as PermissionStep[];
   return steps.find(step => isOpen[step] && !asked.includes(step)) ?? null;
 }
+
+/** The same outside the form, where the running trip or the default may want an alarm. */
+export const openPermissionStep = (
+  status: PermissionStatus | null,
+  { hasAskedForAlways, defaultHasAlarm }: Settings,
+  trip: RunningTrip | null,
+  asked: readonly PermissionStep[] = [],
+) =>
+  status &&
+  nextPermissionStep(
+    status,
+    { hasAskedForAlways, hasAlarm: trip?.hasAlarm || defaultHasAlarm },
+    asked,
+  );
 
 /** "Allow Once" lapses, and then both location questions are open again. */
 export const settingsAfterAsking = (

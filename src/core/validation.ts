@@ -1,3 +1,4 @@
+import type { Origin } from './drive';
 import { isOnEarth } from './geo';
 import type { FoundPlace } from './model';
 import { FURTHEST_DEADLINE, MINUTE_LIMITS } from './thresholds';
@@ -6,6 +7,8 @@ export type MinutesField = keyof typeof MINUTE_LIMITS;
 
 export interface TripDraft {
   destination: FoundPlace | null;
+  /** Left out to start from the phone's position; null while one is still to be chosen. */
+  pickedOrigin?: Origin | null;
   /** Null when a paste gave no time. */
   deadline: number | null;
   bufferMin: number;
@@ -17,10 +20,11 @@ export interface TripDraft {
 export type DeadlineError = 'missing' | 'past' | 'tooFar';
 
 export type DraftErrors = Partial<
-  { destination: 'missing'; deadline: DeadlineError } & Record<
-    MinutesField,
-    'outOfRange'
-  >
+  {
+    destination: 'missing';
+    pickedOrigin: 'missing';
+    deadline: DeadlineError;
+  } & Record<MinutesField, 'outOfRange'>
 >;
 
 /** The number pad types the phone's own digits. In each of these scripts the last hex digit is the value. */
@@ -55,6 +59,7 @@ export function validateDraft(draft: TripDraft, now: number): DraftErrors {
   const errors: DraftErrors = {};
   if (!draft.destination || !isOnEarth(draft.destination))
     errors.destination = 'missing';
+  if (draft.pickedOrigin === null) errors.pickedOrigin = 'missing';
   const deadline = validateDeadline(draft.deadline, now);
   if (deadline) errors.deadline = deadline;
   for (const field of Object.keys(MINUTE_LIMITS) as MinutesField[]) {

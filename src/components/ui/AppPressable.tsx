@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { heights } from '../../theme';
+import { useIsDisabled } from './Fieldset';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface AppPressableProps extends Omit<PressableProps, 'style'> {
@@ -18,15 +19,18 @@ export function AppPressable({
   label,
   style,
   onPress,
+  disabled,
   ...rest
 }: AppPressableProps) {
   const isMotionReduced = useReducedMotion();
+  const isDisabled = useIsDisabled() || disabled;
   const isToggle = 'aria-checked' in rest || 'aria-expanded' in rest;
   const acceptsPress = useDoubleTapGuard(label, isToggle);
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={event => {
         if (acceptsPress(event)) onPress?.(event);
       }}

@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { appColors, space } from '../../theme';
 import { AppText } from './AppText';
+import { FormScrollContext } from './FormScrollView';
 
 interface FormFieldProps {
   label: string;
@@ -19,9 +20,17 @@ export function FormField({
   children,
   ref,
 }: FormFieldProps) {
+  const { trackInvalid } = useContext(FormScrollContext);
+  const row = useRef<ViewInstance>(null);
+
+  useEffect(() => {
+    if (error && row.current) return trackInvalid?.(row.current);
+  }, [error, trackInvalid]);
+
   return (
     <View ref={ref} style={styles.field}>
       <View
+        ref={row}
         style={[
           styles.underlined,
           isActive && styles.active,

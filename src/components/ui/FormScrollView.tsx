@@ -1,8 +1,8 @@
 import {
   createContext,
   type ReactNode,
-  useCallback,
   useEffect,
+  useMemo,
   useRef,
 } from 'react';
 import {
@@ -16,47 +16,65 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '../../theme';
 
-/** Scrolls a field to the top, clear of the keyboard and with room for what appears under it. */
-export const ScrollIntoViewContext = createContext<
-  (field: ViewInstance) => void
->(() => {});
+interface FormScroll {
+  /** Scrolls a field to the top, clear of the keyboard and with room for what appears under it. */
+  scrollIntoView(field: ViewInstance): void;
+  /** Counts a field as having an error, until the returned function is called. */
+  trackInvalid?(field: ViewInstance): () => void;
+}
+
+export const FormScrollContext = createContext<FormScroll>({
+  scrollIntoView() {},
+});
 
 interface FormScrollViewProps {
   contentStyle?: StyleProp<ViewStyle>;
-  /** Each change scrolls back to the top. */
-  scrollToTopKey?: number;
+  /** Each change scrolls to the first field with an error, or else to the top. */
+  scrollToErrorKey?: number;
   children: ReactNode;
 }
 
 export function FormScrollView({
   contentStyle,
-  scrollToTopKey = 0,
+  scrollToErrorKey = 0,
   children,
 }: FormScrollViewProps) {
   const scroll = useRef<ScrollViewInstance>(null);
   const content = useRef<ViewInstance>(null);
   const animated = !useReducedMotion();
 
-  useEffect(() => {
-    if (scrollToTopKey > 0) scroll.current?.scrollTo({ y: 0, animated });
-  }, [scrollToTopKey, animated]);
+  const form = useMemo(() => {
+    const invalid = new Set<ViewInstance>();
+    const topOf = (field: ViewInstance) =>
+      new Promise<number>(resolve => {
+        if (content.current)
+          field.measureLayout(content.current, (_left, top) => resolve(top));
+      });
 
-  const scrollIntoView = useCallback(
-    (field: ViewInstance) => {
-      if (!content.current) return;
-      field.measureLayout(content.current, (_left, top) =>
-        scroll.current?.scrollTo({ y: Math.max(0, top - space.md), animated }),
-      );
-    },
-    [animated],
-  );
+    async function scrollToFirst(fields: ViewInstance[]) {
+      const tops = await Promise.all(fields.map(topOf));
+      const top = tops.length > 0 ? Math.min(...tops) : 0;
+      scroll.current?.scrollTo({ y: Math.max(0, top - space.md), animated });
+    }
+
+    return {
+      scrollIntoView: (field: ViewInstance) => void scrollToFirst([field]),
+      scrollToError: () => void scrollToFirst([...invalid]),
+      trackInvalid(field: ViewInstance) {
+        invalid.add(field);
+        return () => void invalid.delete(field);
+      },
+    };
+  }, [animated]);
+
+  useEffect(() => {
+    if (scrollToErrorKey > 0) form.scrollToError();
+  }, [scrollToErrorKey, form]);
 
   return (
     <ScrollView ref={scroll} keyboardShouldPersistTaps="handled">
       <View ref={content} collapsable={false} style={contentStyle}>
-        <ScrollIntoViewContext value={scrollIntoView}>
-          {children}
-        </ScrollIntoViewContext>
+        <FormScrollContext value={form}>{children}</FormScrollContext>
       </View>
     </ScrollView>
   );

@@ -10,8 +10,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** `list` is for a child that scrolls by itself. */
   layout?: 'padded' | 'edgeToEdge' | 'list';
-  /** Each change scrolls back to the top. */
-  scrollToTopKey?: number;
+  /** Each change scrolls to the first field with an error, or else to the top. */
+  scrollToErrorKey?: number;
   children?: ReactNode;
 }
 
@@ -19,7 +19,7 @@ export function Screen({
   header,
   footer,
   layout = 'padded',
-  scrollToTopKey,
+  scrollToErrorKey,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -40,7 +40,7 @@ export function Screen({
         children
       ) : (
         <FormScrollView
-          scrollToTopKey={scrollToTopKey}
+          scrollToErrorKey={scrollToErrorKey}
           contentStyle={[layout === 'padded' && styles.padded, bottomInset]}
         >
           {children}

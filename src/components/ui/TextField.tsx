@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   StyleSheet,
@@ -16,26 +16,26 @@ import {
 } from '../../theme';
 import { FormField } from './FormField';
 import { AppIcon } from './AppIcon';
-import { ScrollIntoViewContext } from './FormScrollView';
+import { useIsDisabled } from './Fieldset';
+import { FormScrollContext } from './FormScrollView';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
   icon: IconName;
   error?: string;
-  children?: ReactNode;
 }
 
 export function TextField({
   label,
   icon,
   error,
-  children,
   onFocus,
   onBlur,
   ...input
 }: TextFieldProps) {
   const field = useRef<ViewInstance>(null);
-  const scrollIntoView = useContext(ScrollIntoViewContext);
+  const { scrollIntoView } = useContext(FormScrollContext);
+  const isDisabled = useIsDisabled();
   const [isFocused, setFocused] = useState(false);
 
   useEffect(() => {
@@ -54,6 +54,7 @@ export function TextField({
       <View style={styles.row}>
         <TextInput
           aria-label={label}
+          editable={!isDisabled}
           autoCorrect={false}
           placeholderTextColor={appColors.textSecondary}
           onFocus={event => {
@@ -73,7 +74,6 @@ export function TextField({
         />
         <AppIcon name={icon} />
       </View>
-      {children}
     </FormField>
   );
 }

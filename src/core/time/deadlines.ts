@@ -1,3 +1,4 @@
+import type { EndedTrip } from '../model';
 import { MINUTE } from './units';
 import { instantsShowing, wallTimeAt } from './zone';
 
@@ -25,4 +26,19 @@ export function nextTimeOfDay(
     )
     .filter(instant => instant > now);
   return Math.min(...upcoming);
+}
+
+/** A trip called off before its leave time can still be made. Any other has had its turn, even if it ended early. */
+export function repeatDeadline(
+  { state, deadline, leaveAt, endedAt }: EndedTrip,
+  now: number,
+  timeZone: string,
+): number {
+  if (state === 'cancelled' && endedAt < leaveAt && now < deadline)
+    return deadline;
+  return nextTimeOfDay(
+    wallTimeAt(deadline, timeZone),
+    Math.max(now, deadline),
+    timeZone,
+  );
 }

@@ -5,6 +5,8 @@ import type { MinutesField } from '../../core/validation';
 export interface MinutesInputState {
   text: string;
   isInvalid: boolean;
+  /** Anything else that is wrong. */
+  error?: string;
   onChange(text: string): void;
   onBlur?(): void;
 }
@@ -33,7 +35,7 @@ export function MinutesInput({ field, label, input }: MinutesInputProps) {
       error={
         input.isInvalid
           ? `Enter whole minutes from ${min} to ${max}`
-          : undefined
+          : input.error
       }
       placeholder={`${min} to ${max}`}
       inputMode="numeric"

@@ -1,94 +1,86 @@
 import type { DraftErrors } from '../../core/validation';
-import type { LastSave, SaveOutcome } from './hooks/useSaveTrip';
-import type { TripDraftState } from './hooks/useTripDraft';
+import type { PlaceInputState } from './components/PlaceField';
 import type { TripFormFields } from './screens/TripFormScreen.view';
-import { driveFailureText, type TripPreview } from './tripPreview';
+import { driveFailureText } from './failureTexts';
+import type { LastSave } from './hooks/useSaveTrip';
+import type { TripDraftState } from './hooks/useTripDraft';
 
-export function saveErrorText(
-  outcome: SaveOutcome | undefined,
-): string | undefined {
-  switch (outcome?.kind) {
-    case 'noDriveTime':
-      return driveFailureText(outcome.failure);
-    case 'noTrip':
-      return 'That trip has ended. Save again to start a new one.';
-    case 'overtaken':
-      return 'Another trip was being saved just now. Save again to use this one.';
-    case 'storageUnavailable':
-      return "Can't read your trips, so nothing was saved. Try again.";
-    default:
-      return undefined;
-  }
-}
+const placeError = ({ text, choices }: PlaceInputState, otherwise: string) =>
+  text && choices.length > 0 ? 'Choose a place from the list' : otherwise;
 
-/** An error stays until its field is edited. */
-function currentErrors(
-  { request }: TripDraftState,
-  last: LastSave,
-): DraftErrors {
-  if (last?.outcome.kind !== 'invalid') return {};
-  const errors = { ...last.outcome.errors };
-  for (const field of Object.keys(errors) as (keyof DraftErrors)[]) {
-    if (!Object.is(request[field], last.request[field])) delete errors[field];
-  }
-  return errors;
-}
-
+/** Which fields show, and what the last Save had against each. */
 export function formFieldsFor(
   draft: TripDraftState,
   last: LastSave,
-  preview: TripPreview,
-  isLocationDenied: boolean,
 ): TripFormFields {
   const { request, texts, origin, destination, change } = draft;
-  const errors = currentErrors(draft, last);
-  const lacksOrigin = last?.outcome.kind === 'noOrigin';
+  const { shownQuote: quote, pickedOrigin } = request;
+  const outcome = last?.outcome;
+
+  // An error stays until its field is edited.
+  const isUnchanged = (field: keyof DraftErrors) =>
+    Object.is(request[field], last?.request[field]);
+  const errorOf = <Field extends keyof DraftErrors>(field: Field) =>
+    outcome?.kind === 'invalid' && isUnchanged(field)
+      ? outcome.errors[field]
+      : undefined;
+
+  const lacksOrigin = outcome?.kind === 'noOrigin' && !quote && !pickedOrigin;
   const showsOrigin =
-    isLocationDenied ||
-    lacksOrigin ||
-    (preview.kind === 'waiting' && preview.for === 'origin');
+    pickedOrigin !== undefined || quote === null || lacksOrigin;
+  const lacksDrive =
+    outcome?.kind === 'noDriveTime' && isUnchanged('destination');
   const showsManualDrive =
-    last?.outcome.kind === 'noDriveTime' || texts.manualDrive !== null;
+    texts.manualDrive !== null ||
+    (quote ? !quote.drive && !quote.question.known : lacksDrive);
 
   return {
     destination: {
-      ...destination,
+      ...destination.input,
+      here: { label: 'Back to this spot', onPress: destination.findSpot },
       error:
-        errors.destination &&
-        (destination.text
-          ? 'Choose a place from the list'
-          : 'Choose a destination'),
+        errorOf('destination') &&
+        placeError(destination.input, 'Choose a destination'),
     },
-    origin:
-      showsOrigin || origin.text
-        ? {
-            ...origin,
-            error: lacksOrigin
-              ? "Your location isn't available, so choose where you start"
+    origin: showsOrigin
+      ? {
+          ...origin.input,
+          error:
+            lacksOrigin || errorOf('pickedOrigin')
+              ? placeError(
+                  origin.input,
+                  "Your location isn't available, so choose where you start",
+                )
               : undefined,
-          }
-        : undefined,
+        }
+      : undefined,
     deadline: {
       value: request.deadline,
-      error: errors.deadline,
+      error: errorOf('deadline'),
       onChange: deadline => change({ deadline }),
     },
     buffer: {
       text: texts.buffer,
-      isInvalid: !!errors.bufferMin,
+      isInvalid: !!errorOf('bufferMin'),
       onChange: buffer => change({ buffer }),
     },
     warning: {
       text: texts.warning,
-      isInvalid: !!errors.warningMin,
+      isInvalid: !!errorOf('warningMin'),
       onChange: warning => change({ warning }),
     },
     manualDrive: showsManualDrive
       ? {
           text: texts.manualDrive ?? '',
-          isInvalid: !!errors.manualDriveMin,
-          onChange: draft.changeManualDrive,
+          isInvalid: !!errorOf('manualDriveMin'),
+          error:
+            lacksDrive && isUnchanged('manualDriveMin')
+              ? driveFailureText(outcome.failure)
+              : undefined,
+          onChange: text =>
+            change({ manualDrive: { text, to: request.destination } }),
         }
       : undefined,
+    alarm: draft.alarm,
   };
 }

@@ -1,5 +1,5 @@
 import type { PermissionStep } from '../../core/model';
-import { nextPermissionStep } from '../../core/permissions';
+import { openPermissionStep } from '../../core/permissions';
 import type { Reconciler } from '../reconciler';
 import type { RuntimeStore } from '../runtimeStore';
 
@@ -20,11 +20,7 @@ export function permissionCommands(
 
   function nextStep(asked: PermissionStep[]) {
     const { permissionStatus, settings } = store.state;
-    const hasAlarm = store.trip?.hasAlarm || settings.defaultHasAlarm;
-    return (
-      permissionStatus &&
-      nextPermissionStep(permissionStatus, { ...settings, hasAlarm }, asked)
-    );
+    return openPermissionStep(permissionStatus, settings, store.trip, asked);
   }
 
   async function requestOpenPermissions() {

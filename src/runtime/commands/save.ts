@@ -1,5 +1,10 @@
 import type { RunningTrip } from '../../core/model';
-import { driveToSave, type QuoteRequest } from '../../core/quote';
+import {
+  driveToSave,
+  type Quote,
+  type QuoteRequest,
+  quoteStatus,
+} from '../../core/quote';
 import type { TripPlan } from '../../core/save';
 import type { RecalculationFailure } from '../../core/traffic';
 import {
@@ -15,7 +20,7 @@ import { quoteDrive } from './quote';
 export interface SaveRequest
   extends
     TripDraft,
-    Pick<QuoteRequest, 'createdVia' | 'pickedOrigin' | 'editsTripId'> {
+    Pick<QuoteRequest, 'createdVia' | 'editsTripId' | 'shownQuote'> {
   hasAlarm: boolean;
   /** The running trip that the user has agreed to replace. */
   replacesTripId?: string;
@@ -56,6 +61,14 @@ export function createSaveTrip(store: RuntimeStore, locator: Locator) {
       : null;
   }
 
+  /** It takes the latest fix along, so that a move since the preview is recalculated at once. */
+  function currentQuote(plan: SaveRequest & TripPlan): Quote | null {
+    const quote = plan.shownQuote;
+    return quote && quoteStatus(quote, plan, store.now()) === 'current'
+      ? { ...quote, fix: quote.fix && locator.lastKnown() }
+      : null;
+  }
+
   function quoteInTime(plan: SaveRequest & TripPlan) {
     const quote = quoteDrive(store, locator, plan);
     if (plan.spokenUntil === undefined) return quote;
@@ -71,10 +84,11 @@ export function createSaveTrip(store: RuntimeStore, locator: Locator) {
     isSpoken: boolean,
   ): Promise<SaveResult> {
     const save = ++saves;
-    const askedAt = store.now();
+    const shown = currentQuote(plan);
+    const askedAt = shown?.drive?.trafficComputedAt ?? store.now();
     store.dispatch({ type: 'recalculationAbandoned' });
 
-    const quote = await quoteInTime(plan);
+    const quote = shown ?? (await quoteInTime(plan));
     if (save !== saves) return { kind: 'overtaken' };
     if (quote === 'timeout' || store.now() > (plan.spokenUntil ?? Infinity))
       return { kind: 'noDriveTime', failure: 'timeout' };

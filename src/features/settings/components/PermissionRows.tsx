@@ -10,6 +10,8 @@ interface StatusTag {
 
 const NOT_ASKED: StatusTag = { text: 'Not asked yet', variant: 'neutral' };
 const OFF: StatusTag = { text: 'Off', variant: 'error' };
+const ON: StatusTag = { text: 'On', variant: 'success' };
+const ALARM_TAGS = { notAsked: NOT_ASKED, denied: OFF, granted: ON };
 
 function notificationTag({
   notifications,
@@ -18,7 +20,7 @@ function notificationTag({
   if (notifications !== 'granted')
     return notifications === 'denied' ? OFF : NOT_ASKED;
   return isTimeSensitiveOn
-    ? { text: 'On', variant: 'success' }
+    ? ON
     : { text: 'On, not time-sensitive', variant: 'warning' };
 }
 
@@ -42,8 +44,10 @@ export function PermissionRows({
 }: {
   permissionStatus: PermissionStatus;
 }) {
+  const { alarms } = permissionStatus;
   const statuses = {
     Notifications: notificationTag(permissionStatus),
+    ...(alarms !== 'unavailable' && { Alarms: ALARM_TAGS[alarms] }),
     Location: locationTag(permissionStatus),
   };
   return Object.entries(statuses).map(([name, status]) => (

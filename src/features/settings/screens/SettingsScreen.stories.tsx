@@ -9,12 +9,20 @@ const deleteHistory = {
   onCancel: doNothing,
 } as const;
 
+const alarm = {
+  isOn: false,
+  isRefused: false,
+  onChange: doNothing,
+  onOpenSystemSettings: doNothing,
+};
+
 const meta = {
   title: 'Settings',
   component: SettingsView,
   args: {
     warning: minutesInput('15'),
     buffer: minutesInput('0'),
+    alarm,
     maps: { apps: ['apple', 'waze'], selected: null, onChoose: doNothing },
     permissionStatus: {
       location: 'always',
@@ -23,6 +31,7 @@ const meta = {
       alarms: 'granted',
       isTimeSensitiveOn: true,
     },
+    hasOpenPermissions: false,
     deleteHistory,
     isWriteFailing: false,
     onRequestPermissions: doNothing,
@@ -39,11 +48,12 @@ export const AllGranted: ViewStory = {};
 export const WithProblems: ViewStory = {
   args: {
     buffer: minutesInput('150', true),
+    alarm: { ...alarm, isOn: true, isRefused: true },
     permissionStatus: {
       location: 'whileInUse',
       isLocationPrecise: false,
       notifications: 'denied',
-      alarms: 'granted',
+      alarms: 'denied',
       isTimeSensitiveOn: false,
     },
     isWriteFailing: true,
@@ -55,9 +65,10 @@ export const NothingAskedYet: ViewStory = {
       location: 'notAsked',
       isLocationPrecise: true,
       notifications: 'notAsked',
-      alarms: 'granted',
+      alarms: 'notAsked',
       isTimeSensitiveOn: false,
     },
+    hasOpenPermissions: true,
   },
 };
 export const ConfirmDelete: ViewStory = {

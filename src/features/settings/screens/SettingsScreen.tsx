@@ -1,7 +1,9 @@
 import { preferredMapsApp } from '../../../core/mapsApps';
+import { openPermissionStep } from '../../../core/permissions';
 import { useCommands, useRuntimeState } from '../../../store';
 import type { RouteProps } from '../../routes';
 import { useInstalledMapsApps } from '../../shared/useInstalledMapsApps';
+import { useAlarmSwitch } from '../../trip/hooks/useAlarmSwitch';
 import { useDefaultMinutes } from '../hooks/useDefaultMinutes';
 import { useDeleteHistory } from '../hooks/useDeleteHistory';
 import { SettingsView } from './SettingsScreen.view';
@@ -9,18 +11,27 @@ import { SettingsView } from './SettingsScreen.view';
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
   const commands = useCommands();
   const settings = useRuntimeState('settings');
+  const permissionStatus = useRuntimeState('permissionStatus');
+  const trip = useRuntimeState('trip');
   const apps = useInstalledMapsApps();
+  const alarm = useAlarmSwitch(settings.defaultHasAlarm, defaultHasAlarm =>
+    commands.changeSettings({ defaultHasAlarm }),
+  );
 
   return (
     <SettingsView
       warning={useDefaultMinutes('warningMin', 'defaultWarningMin')}
       buffer={useDefaultMinutes('bufferMin', 'defaultBufferMin')}
+      alarm={alarm}
       maps={{
         apps,
         selected: preferredMapsApp(settings, apps),
         onChoose: commands.preferMapsApp,
       }}
-      permissionStatus={useRuntimeState('permissionStatus')}
+      permissionStatus={permissionStatus}
+      hasOpenPermissions={
+        openPermissionStep(permissionStatus, settings, trip) !== null
+      }
       deleteHistory={useDeleteHistory()}
       isWriteFailing={useRuntimeState('isWriteFailing')}
       onRequestPermissions={commands.requestOpenPermissions}

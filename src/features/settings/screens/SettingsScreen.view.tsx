@@ -8,12 +8,15 @@ import {
 } from '../../../components/ui';
 import { MAPS_APP_NAMES } from '../../../core/mapsApps';
 import type { MapsApp, PermissionStatus } from '../../../core/model';
-import { nextPermissionStep } from '../../../core/permissions';
 import {
   MinutesInput,
   type MinutesInputState,
 } from '../../shared/MinutesInput';
 import { WriteFailureNotice } from '../../shared/WriteFailureNotice';
+import {
+  AlarmSwitch,
+  type AlarmSwitchProps,
+} from '../../trip/components/AlarmSwitch';
 import {
   DeleteHistory,
   type DeleteHistoryProps,
@@ -24,12 +27,15 @@ import { styles } from './SettingsScreen.styles';
 interface SettingsViewProps {
   warning: MinutesInputState;
   buffer: MinutesInputState;
+  /** Only on an iOS with alarms. */
+  alarm?: AlarmSwitchProps;
   maps: {
     apps: MapsApp[];
     selected: MapsApp | null;
     onChoose(app: MapsApp | null): void;
   };
   permissionStatus: PermissionStatus | null;
+  hasOpenPermissions: boolean;
   deleteHistory: DeleteHistoryProps;
   isWriteFailing: boolean;
   onRequestPermissions(): void;
@@ -48,8 +54,10 @@ export function SettingsView(props: SettingsViewProps) {
   const {
     warning,
     buffer,
+    alarm,
     maps,
     permissionStatus,
+    hasOpenPermissions,
     deleteHistory,
     isWriteFailing,
     onRequestPermissions,
@@ -72,6 +80,7 @@ export function SettingsView(props: SettingsViewProps) {
           label="Default buffer (min)"
           input={buffer}
         />
+        {alarm && <AlarmSwitch {...alarm} />}
       </Surface>
       <Surface style={styles.choices}>
         <Heading>Maps app</Heading>
@@ -91,17 +100,12 @@ export function SettingsView(props: SettingsViewProps) {
           <PermissionRows permissionStatus={permissionStatus} />
         )}
         {/* iOS lists a permission in its own settings only once it has been asked for. */}
-        {permissionStatus &&
-          nextPermissionStep(
-            permissionStatus,
-            { hasAskedForAlways: true, hasAlarm: false },
-            [],
-          ) && (
-            <AppButton
-              label="Ask for permission"
-              onPress={onRequestPermissions}
-            />
-          )}
+        {hasOpenPermissions && (
+          <AppButton
+            label="Ask for permission"
+            onPress={onRequestPermissions}
+          />
+        )}
         <AppButton
           label="Open iPhone Settings"
           variant="secondary"

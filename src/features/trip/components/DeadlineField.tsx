@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useClock, useClockSelector } from '../../../components/clock';
+import { useClockSelector } from '../../../components/clock';
 import {
+  AppButton,
   AppIcon,
   AppPressable,
   AppText,
   FormField,
+  useIsDisabled,
 } from '../../../components/ui';
 import type { Regional } from '../../../core/model';
 import { FURTHEST_DEADLINE } from '../../../core/thresholds';
@@ -22,6 +24,12 @@ const ERROR_MESSAGES: Record<DeadlineError, string> = {
   tooFar: `The deadline must be within ${FURTHEST_DEADLINE / DAY} days`,
 };
 
+export const deadlineText = (
+  deadline: number,
+  now: number,
+  regional: Regional,
+) => `${clockText(deadline, regional)} ${dayText(deadline, now, regional)}`;
+
 export interface DeadlineInputState {
   value: number | null;
   error?: DeadlineError;
@@ -36,17 +44,20 @@ export function DeadlineField({
   regional: Regional;
 }) {
   const { value, error, onChange } = input;
-  const { now } = useClock();
   const [isOpen, setOpen] = useState(false);
-  const day = useClockSelector(instant =>
-    value === null ? null : dayText(value, instant, regional),
+  const isDisabled = useIsDisabled();
+  const text = useClockSelector(now =>
+    value === null ? 'Choose a time' : deadlineText(value, now, regional),
   );
-  const text =
-    value === null ? 'Choose a time' : `${clockText(value, regional)} ${day}`;
+  const wheelValue = useClockSelector(
+    now => value ?? nextHalfHour(now, regional.timeZone),
+  );
+  const wheelText = useClockSelector(now =>
+    deadlineText(wheelValue, now, regional),
+  );
 
   function toggle() {
     Keyboard.dismiss();
-    if (value === null) onChange(nextHalfHour(now(), regional.timeZone));
     setOpen(!isOpen);
   }
 
@@ -71,11 +82,23 @@ export function DeadlineField({
         </AppText>
         <AppIcon name="calendar" />
       </AppPressable>
-      {isOpen && value !== null && (
+      {isOpen && !isDisabled && (
         <DeadlinePicker
-          value={value}
+          value={wheelValue}
           timeZone={regional.timeZone}
           onChange={onChange}
+        />
+      )}
+      {/* The wheel reports only a turn, so the time that it opens on needs a button. */}
+      {isOpen && value === null && (
+        <AppButton
+          label={`Set ${wheelText}`}
+          variant="secondary"
+          onPress={() => {
+            onChange(wheelValue);
+            setOpen(false);
+          }}
+          style={styles.set}
         />
       )}
     </FormField>
@@ -85,4 +108,5 @@ export function DeadlineField({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   text: { flex: 1 },
+  set: { marginBottom: space.sm },
 });

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { instantsShowing, wallTimeAt } from '../../../core/time/zone';
 import { twoDigits } from '../../../core/time/wording';
 import { heights, space, textStyle } from '../../../theme';
@@ -20,9 +21,17 @@ export function DeadlinePicker({
 }: DeadlinePickerProps) {
   const shown = wallTimeAt(value, timeZone);
   const date = [shown.year, shown.month, shown.day].map(twoDigits).join('-');
+  const text = `${date}T${twoDigits(shown.hour)}:${twoDigits(shown.minute)}`;
+  const input = useRef<HTMLInputElement>(null);
 
-  function change(text: string) {
-    const [year, month, day, hour = 0, minute = 0] = text
+  // Not a controlled input, which would undo a date that is half typed.
+  useEffect(() => {
+    if (input.current && input.current !== document.activeElement)
+      input.current.value = text;
+  }, [text]);
+
+  function change(typed: string) {
+    const [year, month, day, hour = 0, minute = 0] = typed
       .split(/\D/)
       .map(Number);
     if (!year || !month || !day) return;
@@ -35,10 +44,11 @@ export function DeadlinePicker({
 
   return (
     <input
+      ref={input}
       type="datetime-local"
       aria-label="Date and time"
       style={inputStyle}
-      defaultValue={`${date}T${twoDigits(shown.hour)}:${twoDigits(shown.minute)}`}
+      defaultValue={text}
       onChange={event => change(event.target.value)}
     />
   );

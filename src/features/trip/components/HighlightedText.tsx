@@ -1,16 +1,29 @@
-import { Fragment } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/ui';
+import { AppButton, AppText } from '../../../components/ui';
 import type { TextSpan } from '../../../core/paste';
+import { pasteExcerpt } from '../../../core/pasteExcerpt';
 import { appColors } from '../../../theme';
 
-/** A whole e-mail would be slow to draw, and would bury its matches. */
-const CONTEXT_LENGTH = 100;
+/** A whole e-mail thread at once would be slow to draw. */
+const PAGE_LENGTH = 4000;
 
-const shortened = (text: string) =>
-  text.length > 3 * CONTEXT_LENGTH
-    ? `${text.slice(0, CONTEXT_LENGTH)} … ${text.slice(-CONTEXT_LENGTH)}`
-    : text;
+function piecesOf(text: string, highlights: TextSpan[]) {
+  const cuts = [0, ...highlights.flatMap(({ start, end }) => [start, end])];
+  let length = 0;
+  const pieces = cuts.map((cut, index) => {
+    const isMatch = index % 2 === 1;
+    const whole = text.slice(cut, cuts[index + 1]);
+    const piece = {
+      isMatch,
+      offset: length,
+      text: isMatch ? whole : pasteExcerpt(whole),
+    };
+    length += piece.text.length;
+    return piece;
+  });
+  return { pieces, length };
+}
 
 export function HighlightedText({
   text,
@@ -19,26 +32,39 @@ export function HighlightedText({
   text: string;
   highlights: TextSpan[];
 }) {
-  const plainFrom = (index: number) =>
-    shortened(
-      text.slice(highlights[index - 1]?.end ?? 0, highlights[index]?.start),
-    ).replace(/\s*[\r\n]\s*/g, '\n');
+  const { pieces, length } = useMemo(
+    () => piecesOf(text, highlights),
+    [text, highlights],
+  );
+  const [limit, setLimit] = useState(PAGE_LENGTH);
   return (
-    <AppText color={appColors.textSecondary}>
-      {highlights.map(({ start, end }, index) => (
-        <Fragment key={start}>
-          {plainFrom(index)}
-          <AppText
-            variant="bodyBold"
-            testID="paste-match"
-            style={styles.highlight}
-          >
-            {text.slice(start, end)}
-          </AppText>
-        </Fragment>
-      ))}
-      {plainFrom(highlights.length)}
-    </AppText>
+    <>
+      <AppText color={appColors.textSecondary}>
+        {pieces
+          .filter(piece => piece.offset < limit)
+          .map(piece =>
+            piece.isMatch ? (
+              <AppText
+                key={piece.offset}
+                variant="bodyBold"
+                testID="paste-match"
+                style={styles.highlight}
+              >
+                {piece.text}
+              </AppText>
+            ) : (
+              piece.text.slice(0, limit - piece.offset)
+            ),
+          )}
+      </AppText>
+      {length > limit && (
+        <AppButton
+          label="Show more"
+          variant="tertiary"
+          onPress={() => setLimit(limit + PAGE_LENGTH)}
+        />
+      )}
+    </>
   );
 }
 

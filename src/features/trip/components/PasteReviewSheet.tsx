@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useClock } from '../../../components/clock';
 import {
   AppButton,
   AppText,
@@ -10,7 +11,8 @@ import {
 import type { Regional } from '../../../core/model';
 import type { PasteResult } from '../../../core/paste';
 import { appColors } from '../../../theme';
-import { DeadlineField } from './DeadlineField';
+import { ChoiceList } from './ChoiceList';
+import { DeadlineField, deadlineText } from './DeadlineField';
 import { HighlightedText } from './HighlightedText';
 
 interface PasteReviewSheetProps {
@@ -26,6 +28,7 @@ export function PasteReviewSheet({
   onUse,
   onClose,
 }: PasteReviewSheetProps) {
+  const { now } = useClock();
   const [address, setAddress] = useState(pasted.address ?? '');
   const [time, setTime] = useState(pasted.time);
   const hasSomething = address.trim() !== '' || time !== null;
@@ -46,7 +49,7 @@ export function PasteReviewSheet({
         </>
       }
     >
-      {pasted.address === null && (
+      {pasted.address === null && pasted.addressChoices.length === 0 && (
         <Banner variant="warning" text="No address found" />
       )}
       <TextField
@@ -58,9 +61,25 @@ export function PasteReviewSheet({
         value={address}
         onChangeText={setAddress}
       />
+      <ChoiceList
+        label="Addresses in the text"
+        choices={pasted.addressChoices}
+        filled={pasted.address}
+        value={address}
+        textOf={choice => choice}
+        onChoose={setAddress}
+      />
       <DeadlineField
         input={{ value: time, onChange: setTime }}
         regional={regional}
+      />
+      <ChoiceList
+        label="Times in the text"
+        choices={pasted.timeChoices}
+        filled={pasted.time}
+        value={time}
+        textOf={choice => deadlineText(choice, now(), regional)}
+        onChoose={setTime}
       />
       {time === null && (
         <AppText color={appColors.textSecondary}>

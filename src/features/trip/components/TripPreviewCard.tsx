@@ -1,13 +1,8 @@
-import { useClockSelector } from '../../../components/clock';
-import { AppButton, AppText, Banner, Surface } from '../../../components/ui';
-import { driveMinutes, minutesPast } from '../../../core/leaveTime';
-import type { Regional } from '../../../core/model';
-import { clockText, minutesText } from '../../../core/time/wording';
-import { localDayAt } from '../../../core/time/zone';
+import { AppButton, AppText, Surface } from '../../../components/ui';
+import type { TripPreview } from '../../../core/tripPreview';
 import { appColors } from '../../../theme';
-import { DRIVE_SOURCE_NAMES } from '../../shared/driveSources';
-import { useMomentText } from '../../shared/useMomentText';
-import { driveFailureText, type TripPreview } from '../tripPreview';
+import { driveFailureText } from '../failureTexts';
+import { PreviewDetails, type PreviewDetailsProps } from './PreviewDetails';
 
 const WAITING_TEXTS = {
   destination: 'Choose a destination to see when to leave.',
@@ -17,66 +12,35 @@ const WAITING_TEXTS = {
   maps: 'Getting the drive time…',
 };
 
-interface TripPreviewCardProps<Preview> {
-  preview: Preview;
-  regional: Regional;
-  onApplyBuffer(minutes: number): void;
-}
-
-function ReadyPreview({
-  preview,
-  regional,
-  onApplyBuffer,
-}: TripPreviewCardProps<Extract<TripPreview, { kind: 'ready' }>>) {
-  const { drive, leaveAt, readyAt, suggestedBufferMin } = preview;
-  const moment = useMomentText(regional);
-  const lateMin = useClockSelector(now =>
-    now >= leaveAt ? minutesPast(leaveAt, now) : null,
-  );
-  const isOneDay =
-    localDayAt(readyAt, regional.timeZone) ===
-    localDayAt(leaveAt, regional.timeZone);
-  const readyText = isOneDay ? clockText(readyAt, regional) : moment(readyAt);
-
-  return (
-    <Surface>
-      <AppText variant="heading" color={appColors.primary}>
-        Leave at {moment(leaveAt)}, get ready at {readyText}
-      </AppText>
-      <AppText color={appColors.textSecondary}>
-        {minutesText(driveMinutes(drive.driveSec))} drive ·{' '}
-        {DRIVE_SOURCE_NAMES[drive.driveSource]}
-      </AppText>
-      {lateMin !== null && (
-        <Banner
-          variant="error"
-          text={`The time to leave has already passed.${lateMin ? ` You are ${lateMin} min late.` : ''}`}
-        />
-      )}
-      {suggestedBufferMin !== null && lateMin === null && (
-        <AppButton
-          label={`Use a ${suggestedBufferMin} min buffer for delays`}
-          variant="secondary"
-          onPress={() => onApplyBuffer(suggestedBufferMin)}
-        />
-      )}
-    </Surface>
-  );
+interface TripPreviewCardProps extends Omit<PreviewDetailsProps, 'preview'> {
+  preview: TripPreview;
+  onRequestLocation(): void;
 }
 
 export function TripPreviewCard({
   preview,
+  onRequestLocation,
   ...rest
-}: TripPreviewCardProps<TripPreview>) {
-  if (preview.kind === 'ready')
-    return <ReadyPreview preview={preview} {...rest} />;
+}: TripPreviewCardProps) {
   return (
     <Surface>
-      <AppText color={appColors.textSecondary}>
-        {preview.kind === 'failed'
-          ? `${driveFailureText(preview.failure)}. You can still save, and enter the minutes yourself.`
-          : WAITING_TEXTS[preview.for]}
-      </AppText>
+      {preview.kind === 'ready' ? (
+        <PreviewDetails preview={preview} {...rest} />
+      ) : (
+        <AppText color={appColors.textSecondary}>
+          {preview.kind === 'failed'
+            ? `${driveFailureText(preview.failure)}. You can enter the drive time yourself.`
+            : WAITING_TEXTS[preview.for]}
+        </AppText>
+      )}
+      {preview.kind === 'waiting' && preview.for === 'permission' && (
+        <AppButton
+          label="Use my location now"
+          icon="locate"
+          variant="secondary"
+          onPress={onRequestLocation}
+        />
+      )}
     </Surface>
   );
 }

@@ -33,6 +33,7 @@ export function usePaste() {
   }
 
   async function readAndParse() {
+    setOutcome({});
     const clipboard = await commands.readClipboard();
     if (clipboard.kind !== 'text')
       return setOutcome({ error: PASTE_ERRORS[clipboard.kind] });

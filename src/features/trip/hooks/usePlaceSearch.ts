@@ -1,73 +1,124 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { FoundPlace, GeoPoint } from '../../../core/model';
-import type { SearchResult } from '../../../runtime/commands/places';
-import { useCommands } from '../../../store';
+import {
+  onlyMatch,
+  placeChoices,
+  recentPlaces,
+} from '../../../core/recentPlaces';
+import { mayFindSpot } from '../../../core/returnTrip';
+import { useCommands, useGetSnapshot, useRuntimeState } from '../../../store';
 import type { PlaceInputState } from '../components/PlaceField';
+import type { SearchState } from '../components/SearchStatus';
 
 /** Maps throttles searches, so wait for a pause in the typing. */
 export const DEBOUNCE_MS = 500;
 
+/** `spot` asks where the phone is. Only `typed` waits for a pause, and lists a lone match. */
 interface PlaceQuery {
+  kind: 'typed' | 'pasted' | 'spot';
   text: string;
-  /** Pasted text is complete: search at once, and take the best match. */
-  isComplete: boolean;
+}
+
+interface PlaceSearchOptions {
+  near?: GeoPoint | null;
+  onSpotFound?(spot: FoundPlace): void;
 }
 
 export function usePlaceSearch(
   initial: FoundPlace | null,
-  near: GeoPoint | null,
+  { near, onSpotFound }: PlaceSearchOptions = {},
 ) {
   const commands = useCommands();
-  const [place, setPlace] = useState(initial);
-  const [query, setQuery] = useState<PlaceQuery>({
-    text: '',
-    isComplete: false,
-  });
+  const snapshot = useGetSnapshot();
+  const history = useRuntimeState('history');
+  const recent = useMemo(() => recentPlaces(history), [history]);
+  /** It stays on offer until another is chosen. */
+  const [kept, setKept] = useState(initial);
+  /** Null while the search box is closed. */
+  const [query, setQuery] = useState<PlaceQuery | null>(null);
   const [response, setResponse] = useState<{
     query: PlaceQuery;
-    result: SearchResult;
+    state: SearchState;
   }>();
-  const isSearching = place === null && query.text.trim() !== '';
+  const asked = query?.kind === 'spot' || query?.text.trim() ? query : null;
 
-  // Started now, so that the position is there by the first search.
-  useEffect(() => void commands.locate(), [commands]);
+  function choose(place: FoundPlace | null) {
+    setKept(place);
+    setQuery(null);
+  }
+
+  const lookUp = useEffectEvent(
+    async ({ kind, text }: PlaceQuery): Promise<SearchState> => {
+      if (kind !== 'spot')
+        return commands.searchPlaces(text, near ?? undefined);
+      if (snapshot().permissionStatus?.location === 'notAsked')
+        await commands.requestPermission('whileInUse');
+      const spot = await commands.findSpot();
+      if (spot) return { kind: 'found', places: [spot] };
+      return {
+        kind: mayFindSpot(snapshot().permissionStatus)
+          ? 'noSpot'
+          : 'spotNotAllowed',
+      };
+    },
+  );
+
+  const receive = useEffectEvent((answered: PlaceQuery, state: SearchState) => {
+    const match =
+      answered.kind !== 'typed' &&
+      state.kind === 'found' &&
+      onlyMatch(state.places);
+    if (!match) return setResponse({ query: answered, state });
+    choose(match);
+    if (answered.kind === 'spot') onSpotFound?.(match);
+  });
 
   useEffect(() => {
-    if (!isSearching) return;
+    if (!asked) return;
     let isCurrent = true;
-    const search = async () => {
-      const result = await commands.searchPlaces(query.text, near ?? undefined);
-      if (!isCurrent) return;
-      setResponse({ query, result });
-      if (query.isComplete && result.kind === 'found')
-        setPlace(result.places[0] ?? null);
+    const run = async () => {
+      const state = await lookUp(asked);
+      if (isCurrent) receive(asked, state);
     };
-    const timer = setTimeout(search, query.isComplete ? 0 : DEBOUNCE_MS);
+    const timer = setTimeout(run, asked.kind === 'typed' ? DEBOUNCE_MS : 0);
     return () => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [commands, isSearching, query, near]);
+  }, [asked, near]);
 
-  function startSearch(next: PlaceQuery) {
-    setPlace(null);
-    setQuery(next);
-  }
-
+  const pending = {
+    kind: asked?.kind === 'spot' ? 'findingSpot' : 'searching',
+  } as const;
   const search =
-    response?.query === query
-      ? response.result
-      : ({ kind: 'searching' } as const);
+    asked && (response?.query === asked ? response.state : pending);
+  const text = query?.text ?? '';
+  const found = search?.kind === 'found' ? search.places : [];
   const input: PlaceInputState = {
-    text: query.text,
-    place,
-    search: isSearching ? search : null,
-    onChangeText: text => startSearch({ text, isComplete: false }),
-    onChoose: setPlace,
-    onRetry: () => startSearch({ ...query }),
+    text,
+    place: query ? null : kept,
+    choices: placeChoices(text, {
+      kept,
+      recent,
+      found: search?.kind === 'failed' ? null : found,
+    }),
+    search,
+    onChangeText: typed => setQuery({ kind: 'typed', text: typed }),
+    onChoose: choose,
+    onRetry: () => setQuery(query && { ...query }),
   };
+
   return {
     input,
-    resolve: (text: string) => startSearch({ text, isComplete: true }),
+    /** What Save takes: nothing while the field shows a search for some other place. */
+    place: asked ? null : kept,
+    isEmpty: !asked && !kept,
+    isDirty: asked !== null || kept !== initial,
+    clear: () => choose(null),
+    findSpot: () => setQuery({ kind: 'spot', text: '' }),
+    replaceWith(pasted: string) {
+      setKept(null);
+      setQuery({ kind: 'pasted', text: pasted });
+    },
   };
 }

@@ -22,13 +22,15 @@ export function useSaveTrip(request: SaveRequest) {
   const { now } = useClock();
   const { isBusy, run } = useSingleFlight();
   const asked = useRef<PermissionStep[]>([]);
+  // Agreed once, it holds if the save has to be tried again.
+  const replacesTripId = useRef<string>(undefined);
   const [last, setLast] = useState<{
     outcome: SaveOutcome;
     request: SaveRequest;
     count: number;
   }>();
 
-  async function attempt(replacesTripId?: string): Promise<SaveOutcome> {
+  async function attempt(): Promise<SaveOutcome> {
     const errors = validateDraft(request, now());
     if (Object.keys(errors).length > 0) return { kind: 'invalid', errors };
     const { permissionStatus, settings } = snapshot();
@@ -41,12 +43,15 @@ export function useSaveTrip(request: SaveRequest) {
       );
     return step
       ? { kind: 'needsPermission', step }
-      : commands.saveTrip({ ...request, replacesTripId });
+      : commands.saveTrip({
+          ...request,
+          replacesTripId: replacesTripId.current,
+        });
   }
 
-  async function save(replacesTripId?: string) {
+  async function save() {
     Keyboard.dismiss();
-    const outcome = await attempt(replacesTripId);
+    const outcome = await attempt();
     if (outcome.kind !== 'saved' && !QUESTIONS.includes(outcome.kind)) {
       AccessibilityInfo.announceForAccessibility('Not saved. Check the form.');
     }
@@ -61,8 +66,9 @@ export function useSaveTrip(request: SaveRequest) {
     dismiss,
     save: () => run(save),
     replace(tripId: string) {
+      replacesTripId.current = tripId;
       dismiss();
-      return run(() => save(tripId));
+      return run(save);
     },
     requestThenSave: (step: PermissionStep) =>
       run(async () => {

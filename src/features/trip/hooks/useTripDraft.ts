@@ -1,114 +1,86 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useClock } from '../../../components/clock';
-import { driveMinutes } from '../../../core/leaveTime';
-import type { CreatedVia, FoundPlace } from '../../../core/model';
-import { nextHalfHour, nextTimeOfDay } from '../../../core/time/deadlines';
-import { wallTimeAt } from '../../../core/time/zone';
-import { destinationOf } from '../../../core/trip';
 import { parseMinutes } from '../../../core/validation';
-import type { Snapshot } from '../../../runtime';
 import type { SaveRequest } from '../../../runtime/commands/save';
-import { useGetSnapshot, useRuntimeState } from '../../../store';
+import { useCommands, useGetSnapshot, useRuntimeState } from '../../../store';
 import type { RouteParams } from '../../routes';
+import { type FormValues, initialForm } from '../initialForm';
+import { useAlarmSwitch } from './useAlarmSwitch';
 import { usePlaceSearch } from './usePlaceSearch';
+import { usePositionReturn } from './usePositionReturn';
+import { useQuote } from './useQuote';
 
-type Params = RouteParams['TripForm'];
-
-interface FormValues {
-  deadline: number | null;
-  buffer: string;
-  warning: string;
-  /** Minutes belong to the place that they were typed for. */
-  manualDrive: { text: string; to: FoundPlace | null } | null;
-  createdVia: CreatedVia;
-}
-
-function initialValues(
-  { editsTripId, repeatsTripId }: Params,
-  snapshot: Snapshot,
-  now: number,
-) {
-  const { trip, history, settings, regional } = snapshot;
-  const edited = trip?.id === editsTripId ? trip : null;
-  const repeated = history.find(({ id }) => id === repeatsTripId);
-  const source = edited ?? repeated;
-  const destination = source ? destinationOf(source) : null;
-  const suggested = repeated
-    ? nextTimeOfDay(
-        wallTimeAt(repeated.deadline, regional.timeZone),
-        now,
-        regional.timeZone,
-      )
-    : nextHalfHour(now, regional.timeZone);
-  const values: FormValues = {
-    deadline: edited?.deadline ?? suggested,
-    buffer: String(source?.bufferMin ?? settings.defaultBufferMin),
-    warning: String(source?.warningMin ?? settings.defaultWarningMin),
-    manualDrive:
-      edited?.driveSource === 'manual'
-        ? { text: String(driveMinutes(edited.driveSec)), to: destination }
-        : null,
-    createdVia: repeated ? 'repeat' : 'form',
-  };
-  return { destination, values };
-}
-
-/** What the user has entered, and the save request that it makes. */
-export function useTripDraft(params: Params) {
+/** What the user has entered, and the one request that both the preview and Save take from it. */
+export function useTripDraft(params: RouteParams['TripForm']) {
+  const commands = useCommands();
   const snapshot = useGetSnapshot();
   const { now } = useClock();
-  const [initial] = useState(() => initialValues(params, snapshot(), now()));
-  const [values, setValues] = useState(initial.values);
-  const origin = usePlaceSearch(null, null);
-  const destination = usePlaceSearch(initial.destination, origin.input.place);
-  // Should the trip end under the form, what was typed starts a new one.
-  const isEditing =
-    useRuntimeState('trip')?.id === params.editsTripId &&
-    params.editsTripId !== undefined;
+  const { location, alarms } = useRuntimeState('permissionStatus') ?? {};
+  const runningTripId = useRuntimeState('trip')?.id;
 
-  const { place } = destination.input;
-  const manualText =
-    values.manualDrive?.to === place ? values.manualDrive.text : null;
+  const [initial] = useState(() => initialForm(params, snapshot(), now()));
+  const [values, setValues] = useState(initial.values);
   const change = (changes: Partial<FormValues>) =>
     setValues(before => ({ ...before, ...changes }));
+  const origin = usePlaceSearch(initial.origin);
+  const destination = usePlaceSearch(initial.destination, {
+    near: origin.place,
+    onSpotFound(spot) {
+      change({ spot });
+      origin.clear();
+    },
+  });
+  const alarm = useAlarmSwitch(values.hasAlarm, hasAlarm =>
+    change({ hasAlarm }),
+  );
 
-  const request: SaveRequest = {
-    destination: place,
+  // Started now, so that the position is there by the first search.
+  useEffect(() => void commands.locate(), [commands, location]);
+  // A trip follows the phone whenever it can, so a picked origin would not hold.
+  usePositionReturn(!origin.isEmpty, origin.clear);
+
+  const picksOrigin = location === 'denied' || !origin.isEmpty;
+  const plan: SaveRequest = {
+    destination: destination.place,
+    pickedOrigin: picksOrigin ? origin.place : undefined,
     deadline: values.deadline,
     bufferMin: parseMinutes(values.buffer),
     warningMin: parseMinutes(values.warning),
-    manualDriveMin: manualText?.trim() ? parseMinutes(manualText) : undefined,
-    hasAlarm: false,
-    pickedOrigin: origin.input.place ?? undefined,
-    createdVia: values.createdVia,
-    editsTripId: isEditing ? params.editsTripId : undefined,
+    hasAlarm: values.hasAlarm && alarms !== 'unavailable',
+    createdVia:
+      values.spot && values.spot === destination.place
+        ? 'returnHere'
+        : values.createdVia,
+    // Should the trip end under the form, what was typed starts a new one.
+    editsTripId:
+      params.editsTripId === runningTripId ? runningTripId : undefined,
+  };
+  const quote = useQuote(plan);
+  // Once Maps answers, the minutes count for nothing, so their field goes.
+  const manualDrive =
+    values.manualDrive?.to === destination.place && !quote?.drive
+      ? values.manualDrive.text
+      : null;
+  const request: SaveRequest = {
+    ...plan,
+    shownQuote: quote,
+    manualDriveMin: manualDrive?.trim() ? parseMinutes(manualDrive) : undefined,
   };
 
   return {
     request,
-    origin: origin.input,
-    destination: destination.input,
-    texts: {
-      buffer: values.buffer,
-      warning: values.warning,
-      manualDrive: manualText,
-    },
+    origin,
+    destination,
+    alarm,
+    texts: { buffer: values.buffer, warning: values.warning, manualDrive },
     isDirty:
       values !== initial.values ||
-      place !== initial.destination ||
-      destination.input.text !== '',
+      (origin.isDirty && !origin.isEmpty) ||
+      destination.isDirty,
     change,
-    changeManualDrive: (text: string) =>
-      change({ manualDrive: { text, to: place } }),
-    fillFromPaste(address: string, time: number | null) {
-      if (address) destination.resolve(address);
-      // The default half hour must not pass for the booking's time.
-      const ownChoice =
-        values.deadline === initial.values.deadline ? null : values.deadline;
-      change({
-        deadline: time ?? (values.createdVia === 'paste' ? null : ownChoice),
-        createdVia: 'paste',
-      });
+    fillFromPaste(address: string, deadline: number | null) {
+      destination.replaceWith(address);
+      change({ deadline, createdVia: 'paste' });
     },
   };
 }

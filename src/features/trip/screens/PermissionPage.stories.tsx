@@ -18,3 +18,4 @@ type ViewStory = StoryObj<typeof meta>;
 export const WhileInUse: ViewStory = {};
 export const Always: ViewStory = { args: { step: 'always' } };
 export const Notifications: ViewStory = { args: { step: 'notifications' } };
+export const Alarms: ViewStory = { args: { step: 'alarms' } };

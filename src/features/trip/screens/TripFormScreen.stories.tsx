@@ -12,16 +12,18 @@ import {
   TWELVE_HOUR,
 } from '../../../../.storybook/samples';
 import { parseConfirmation } from '../../../core/paste';
+import type { PlaceChoice } from '../../../core/recentPlaces';
 import { DiscardSheet, ReplaceTripSheet } from '../components/ConfirmSheets';
 import { PasteReviewSheet } from '../components/PasteReviewSheet';
 import type { PlaceInputState } from '../components/PlaceField';
+import { driveFailureText } from '../failureTexts';
 import { PASTE_ERRORS } from '../hooks/usePaste';
-import { driveFailureText } from '../tripPreview';
 import { type TripFormFields, TripFormView } from './TripFormScreen.view';
 
 const placeInput = (changes: Partial<PlaceInputState>): PlaceInputState => ({
   text: '',
   place: null,
+  choices: [],
   search: null,
   onChangeText: doNothing,
   onChoose: doNothing,
@@ -29,11 +31,22 @@ const placeInput = (changes: Partial<PlaceInputState>): PlaceInputState => ({
   ...changes,
 });
 
+const listed = (source: PlaceChoice['source'], places = PLACES.slice(2, 5)) =>
+  places.map(place => ({ place, source }));
+const here = { label: 'Back to this spot', onPress: doNothing };
+const alarm = {
+  isOn: false,
+  isRefused: false,
+  onChange: doNothing,
+  onOpenSystemSettings: doNothing,
+};
+
 const fields = (changes: Partial<TripFormFields>): TripFormFields => ({
   destination: placeInput({ place: AIRPORT }),
   deadline: { value: inMinutes(80), onChange: doNothing },
   buffer: minutesInput('0'),
   warning: minutesInput('15'),
+  alarm,
   ...changes,
 });
 
@@ -43,7 +56,9 @@ const leavingIn = (minutes: number) =>
     drive: LIVE_DRIVE,
     leaveAt: inMinutes(minutes),
     readyAt: inMinutes(minutes - 15),
-    suggestedBufferMin: 3,
+    status: 'current',
+    suggestedBufferMin: 5,
+    alarmAdvice: null,
   }) as const;
 
 const saving = { isBusy: false, failedAttempts: 0, onSave: doNothing };
@@ -59,6 +74,7 @@ const meta = {
     regional: REGIONAL,
     saving,
     paste,
+    onRequestLocation: doNothing,
     onBack: doNothing,
   },
 } satisfies Meta<typeof TripFormView>;
@@ -86,13 +102,19 @@ const reviewing = (text: string): ViewStory => ({
   },
 });
 
-export const Blank = searching({});
+export const Blank = searching({ here });
+export const WithRecentPlaces = searching({ here, choices: listed('recent') });
+export const ChangingThePlace = searching({
+  here,
+  choices: [...listed('kept', [AIRPORT]), ...listed('recent')],
+});
 export const Searching = searching({
   text: 'river',
   search: { kind: 'searching' },
 });
 export const PlacesFound = searching({
   text: 'river',
+  choices: listed('found', PLACES.slice(-3)),
   search: { kind: 'found', places: PLACES.slice(-3) },
 });
 export const NothingFound = searching({
@@ -101,6 +123,8 @@ export const NothingFound = searching({
 });
 export const SearchOffline = searching({
   text: 'river',
+  error: 'Choose a place from the list',
+  choices: listed('recent'),
   search: { kind: 'failed', failure: 'offline' },
 });
 export const WithPreview: ViewStory = {};
@@ -115,6 +139,31 @@ export const EditingTomorrow: ViewStory = {
     preview: leavingIn(772),
   },
 };
+export const OldTraffic: ViewStory = {
+  args: { preview: { ...leavingIn(52), status: 'old' } },
+};
+export const AtNight: ViewStory = {
+  args: {
+    fields: fields({
+      deadline: { value: inMinutes(800), onChange: doNothing },
+    }),
+    preview: { ...leavingIn(772), alarmAdvice: 'notChosen' },
+  },
+};
+export const AtNightWithoutAlarms: ViewStory = {
+  args: {
+    fields: fields({
+      deadline: { value: inMinutes(800), onChange: doNothing },
+      alarm: undefined,
+    }),
+    preview: { ...leavingIn(772), alarmAdvice: 'notPossible' },
+  },
+};
+export const AlarmRefused: ViewStory = {
+  args: {
+    fields: fields({ alarm: { ...alarm, isOn: true, isRefused: true } }),
+  },
+};
 export const AlreadyLate: ViewStory = {
   args: {
     fields: fields({ deadline: { value: inMinutes(20), onChange: doNothing } }),
@@ -125,7 +174,10 @@ export const BeforeLocationIsAsked: ViewStory = {
   args: { preview: { kind: 'waiting', for: 'permission' } },
 };
 export const PreviewOffline: ViewStory = {
-  args: { preview: { kind: 'failed', failure: 'offline' } },
+  args: {
+    fields: fields({ manualDrive: minutesInput('') }),
+    preview: { kind: 'failed', failure: 'offline' },
+  },
 };
 export const EveryError: ViewStory = {
   args: {
@@ -140,9 +192,10 @@ export const EveryError: ViewStory = {
 };
 export const ManualMinutes: ViewStory = {
   args: {
-    fields: fields({ manualDrive: minutesInput('') }),
+    fields: fields({
+      manualDrive: { ...minutesInput(''), error: driveFailureText('offline') },
+    }),
     preview: { kind: 'failed', failure: 'offline' },
-    saving: { ...saving, error: driveFailureText('offline') },
   },
 };
 export const PickingAnOrigin: ViewStory = {
@@ -175,5 +228,8 @@ export const ClipboardEmpty: ViewStory = {
 };
 export const PasteFound = reviewing(
   'Your check-up is tomorrow at 10:30 AM.\n1420 Harbour Street, Riverton\nReply C to cancel.',
+);
+export const PasteWithChoices = reviewing(
+  'Meet at 5 Station Road or 77 Market Street, tomorrow at 7:30.',
 );
 export const PasteWithoutAddress = reviewing('Thanks for your order.');

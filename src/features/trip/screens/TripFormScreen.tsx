@@ -1,8 +1,9 @@
-import { useRuntimeState } from '../../../store';
+import { useCommands, useRuntimeState } from '../../../store';
 import type { RouteProps } from '../../routes';
 import { DiscardSheet, ReplaceTripSheet } from '../components/ConfirmSheets';
 import { PasteReviewSheet } from '../components/PasteReviewSheet';
-import { formFieldsFor, saveErrorText } from '../formFields';
+import { SAVE_FAILURE_TEXTS } from '../failureTexts';
+import { formFieldsFor } from '../formFields';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useTripPreview } from '../hooks/useTripPreview';
 import { usePaste } from '../hooks/usePaste';
@@ -13,8 +14,7 @@ import { TripFormView } from './TripFormScreen.view';
 
 export function TripFormScreen({ navigation, route }: RouteProps<'TripForm'>) {
   const regional = useRuntimeState('regional');
-  const isLocationDenied =
-    useRuntimeState('permissionStatus')?.location === 'denied';
+  const commands = useCommands();
   const draft = useTripDraft(route.params);
   const preview = useTripPreview(draft.request);
   const paste = usePaste();
@@ -45,16 +45,17 @@ export function TripFormScreen({ navigation, route }: RouteProps<'TripForm'>) {
   return (
     <TripFormView
       isEditing={draft.request.editsTripId !== undefined}
-      fields={formFieldsFor(draft, last, preview, isLocationDenied)}
+      fields={formFieldsFor(draft, last)}
       preview={preview}
       regional={regional}
       saving={{
         isBusy: isBusy || isSaved,
-        error: saveErrorText(outcome),
+        error: outcome && SAVE_FAILURE_TEXTS[outcome.kind],
         failedAttempts: isSaved ? 0 : (last?.count ?? 0),
         onSave: save,
       }}
       paste={paste}
+      onRequestLocation={() => commands.requestPermission('whileInUse')}
       onBack={navigation.goBack}
     >
       {outcome?.kind === 'wouldReplace' && (

@@ -3,23 +3,26 @@ import { View } from 'react-native';
 import {
   AppButton,
   Banner,
+  Fieldset,
   Screen,
   ScreenHeader,
   Surface,
 } from '../../../components/ui';
 import type { Regional } from '../../../core/model';
+import type { TripPreview } from '../../../core/tripPreview';
 import { useIsTextLarge } from '../../../theme';
 import {
   MinutesInput,
   type MinutesInputState,
 } from '../../shared/MinutesInput';
+import { AlarmSwitch, type AlarmSwitchProps } from '../components/AlarmSwitch';
 import {
   DeadlineField,
   type DeadlineInputState,
 } from '../components/DeadlineField';
+import { PasteButton, type PasteButtonProps } from '../components/PasteButton';
 import { TripPreviewCard } from '../components/TripPreviewCard';
 import { PlaceField, type PlaceInputState } from '../components/PlaceField';
-import type { TripPreview } from '../tripPreview';
 import { styles } from './TripFormScreen.styles';
 
 export interface TripFormFields {
@@ -31,6 +34,8 @@ export interface TripFormFields {
   warning: MinutesInputState;
   /** Only when Maps gives no drive time. */
   manualDrive?: MinutesInputState;
+  /** Only on an iOS with alarms. */
+  alarm?: AlarmSwitchProps;
 }
 
 interface TripFormViewProps {
@@ -44,7 +49,8 @@ interface TripFormViewProps {
     failedAttempts: number;
     onSave(): void;
   };
-  paste: { isBusy: boolean; error?: string; onPaste(): void };
+  paste: PasteButtonProps;
+  onRequestLocation(): void;
   onBack(): void;
   /** A sheet over the form. */
   children?: ReactNode;
@@ -58,12 +64,14 @@ export function TripFormView(props: TripFormViewProps) {
     regional,
     saving,
     paste,
+    onRequestLocation,
     onBack,
     children,
   } = props;
   const isStacked = useIsTextLarge();
   const half = !isStacked && styles.half;
-  const isFailureShownAbove = preview.kind === 'failed' && fields.manualDrive;
+  const hasDestination = fields.destination.place !== null;
+  const pasteButton = !isEditing && <PasteButton {...paste} />;
 
   return (
     <Screen
@@ -80,56 +88,54 @@ export function TripFormView(props: TripFormViewProps) {
           onPress={saving.onSave}
         />
       }
-      scrollToTopKey={saving.failedAttempts}
+      scrollToErrorKey={saving.failedAttempts}
     >
       {!!saving.error && <Banner variant="error" text={saving.error} />}
-      <Surface>
-        {fields.manualDrive && (
-          <MinutesInput
-            field="manualDriveMin"
-            label="Drive time (min)"
-            input={fields.manualDrive}
+      <Fieldset isDisabled={saving.isBusy}>
+        {/* A list of places would push it off screen, and later it would push the preview off. */}
+        {!hasDestination && pasteButton}
+        <Surface>
+          {fields.origin && (
+            <PlaceField label="Starting from" input={fields.origin} />
+          )}
+          <PlaceField label="Destination" input={fields.destination} />
+          <DeadlineField input={fields.deadline} regional={regional} />
+          <View style={isStacked ? styles.stacked : styles.sideBySide}>
+            <View style={half}>
+              <MinutesInput
+                field="bufferMin"
+                label="Parking buffer (min)"
+                input={fields.buffer}
+              />
+            </View>
+            <View style={half}>
+              <MinutesInput
+                field="warningMin"
+                label="Warning (min)"
+                input={fields.warning}
+              />
+            </View>
+          </View>
+          {fields.manualDrive && (
+            <MinutesInput
+              field="manualDriveMin"
+              label="Drive time (min)"
+              input={fields.manualDrive}
+            />
+          )}
+          {fields.alarm && <AlarmSwitch {...fields.alarm} />}
+        </Surface>
+        {!fields.manualDrive?.error && (
+          <TripPreviewCard
+            preview={preview}
+            regional={regional}
+            onApplyBuffer={minutes => fields.buffer.onChange(String(minutes))}
+            onUseAlarm={() => fields.alarm?.onChange(true)}
+            onRequestLocation={onRequestLocation}
           />
         )}
-        {fields.origin && (
-          <PlaceField label="Starting from" input={fields.origin} />
-        )}
-        <PlaceField label="Destination" input={fields.destination} />
-        <DeadlineField input={fields.deadline} regional={regional} />
-        <View style={isStacked ? styles.stacked : styles.sideBySide}>
-          <View style={half}>
-            <MinutesInput
-              field="bufferMin"
-              label="Parking buffer (min)"
-              input={fields.buffer}
-            />
-          </View>
-          <View style={half}>
-            <MinutesInput
-              field="warningMin"
-              label="Warning (min)"
-              input={fields.warning}
-            />
-          </View>
-        </View>
-      </Surface>
-      {!isFailureShownAbove && (
-        <TripPreviewCard
-          preview={preview}
-          regional={regional}
-          onApplyBuffer={minutes => fields.buffer.onChange(String(minutes))}
-        />
-      )}
-      {!isEditing && (
-        <AppButton
-          label="Paste confirmation"
-          icon="paste"
-          variant="tertiary"
-          isBusy={paste.isBusy}
-          onPress={paste.onPaste}
-        />
-      )}
-      {!!paste.error && <Banner variant="warning" text={paste.error} />}
+        {hasDestination && pasteButton}
+      </Fieldset>
       {children}
     </Screen>
   );
