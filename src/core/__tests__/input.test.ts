@@ -23,6 +23,8 @@ test('the limits themselves are allowed', () =>
 test.each([
   [{ destination: null }, 'missing'],
   [{ destination: { ...place, lat: 91 } }, 'missing'],
+  [{ pickedOrigin: null }, 'missing'],
+  [{ deadline: null }, 'missing'],
   [{ deadline: 0 }, 'past'],
   [{ deadline: NaN }, 'missing'],
   [{ deadline: 7 * DAY + 1 }, 'tooFar'],
@@ -43,6 +45,9 @@ test.each([
   '015',
   '15.0',
   '15 MIN',
+  '15m',
+  '15 mins.',
+  '15 minute',
   '15\u00a0minutes',
   '١٥',
   '۱۵',
