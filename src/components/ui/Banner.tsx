@@ -5,6 +5,7 @@ import {
   space,
   statusColors,
   type StatusVariant,
+  useIsTextLarge,
 } from '../../theme';
 import { AppIcon } from './AppIcon';
 import { AppPressable } from './AppPressable';
@@ -24,9 +25,10 @@ export function Banner({
   action,
 }: BannerProps) {
   const { background, foreground } = statusColors[variant];
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.box, { backgroundColor: background }]}>
-      <View style={styles.message}>
+      <View style={[styles.message, isTextLarge && styles.fullWidth]}>
         <AppIcon name={icon} color={foreground} />
         <AppText role="alert" color={foreground} style={styles.text}>
           {text}
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     gap: space.list,
     paddingVertical: space.list,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
   action: { maxWidth: '100%', alignItems: 'center' },
   link: { textDecorationLine: 'underline' },

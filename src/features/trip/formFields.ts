@@ -45,6 +45,8 @@ export function formFieldsFor(
     origin: showsOrigin
       ? {
           ...origin.input,
+          // The empty destination field lists the same places.
+          choices: origin.isEmpty ? [] : origin.input.choices,
           error:
             lacksOrigin || errorOf('pickedOrigin')
               ? placeError(

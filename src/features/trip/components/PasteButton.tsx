@@ -16,7 +16,7 @@ export function PasteButton({ isBusy, error, onPaste }: PasteButtonProps) {
       <AppButton
         label="Paste confirmation"
         icon="paste"
-        variant="tertiary"
+        variant="secondary"
         isBusy={isBusy}
         onPress={() => {
           setPressed(true);

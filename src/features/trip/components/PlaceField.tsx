@@ -11,6 +11,9 @@ const CHOICE_ICONS = {
   found: 'pin',
 } as const;
 
+/** Under more rows than this, a small phone's keyboard hides why a search failed. */
+const ROWS_ABOVE_KEYBOARD = 2;
+
 export interface PlaceInputState {
   text: string;
   /** Null while the search box shows. */
@@ -25,6 +28,10 @@ export interface PlaceInputState {
   onChoose(place: FoundPlace): void;
   onRetry(): void;
 }
+
+/** True also while the search box is open over a place chosen before. */
+export const hasPlace = ({ place, choices }: PlaceInputState) =>
+  place !== null || choices[0]?.source === 'kept';
 
 const closingKeyboard = (action: () => void) => () => {
   Keyboard.dismiss();
@@ -54,6 +61,11 @@ export function PlaceField({
     );
   }
   const offersHere = here && !search;
+  const status = search && (
+    <SearchStatus search={search} onRetry={input.onRetry} />
+  );
+  const isStatusFirst =
+    search?.kind === 'failed' && choices.length > ROWS_ABOVE_KEYBOARD;
   return (
     <>
       <TextField
@@ -61,11 +73,12 @@ export function PlaceField({
         icon="search"
         placeholder="Place or address"
         enterKeyHint="search"
-        autoFocus={choices[0]?.source === 'kept'}
+        autoFocus={hasPlace(input)}
         value={text}
         error={error}
         onChangeText={onChangeText}
       />
+      {isStatusFirst && status}
       {(offersHere || choices.length > 0) && (
         <View>
           {choices.map((choice, index) => (
@@ -85,7 +98,7 @@ export function PlaceField({
           )}
         </View>
       )}
-      {search && <SearchStatus search={search} onRetry={input.onRetry} />}
+      {!isStatusFirst && status}
     </>
   );
 }

@@ -22,7 +22,11 @@ import {
 } from '../components/DeadlineField';
 import { PasteButton, type PasteButtonProps } from '../components/PasteButton';
 import { TripPreviewCard } from '../components/TripPreviewCard';
-import { PlaceField, type PlaceInputState } from '../components/PlaceField';
+import {
+  hasPlace,
+  PlaceField,
+  type PlaceInputState,
+} from '../components/PlaceField';
 import { styles } from './TripFormScreen.styles';
 
 export interface TripFormFields {
@@ -70,7 +74,7 @@ export function TripFormView(props: TripFormViewProps) {
   } = props;
   const isStacked = useIsTextLarge();
   const half = !isStacked && styles.half;
-  const hasDestination = fields.destination.place !== null;
+  const hasDestination = hasPlace(fields.destination);
   const pasteButton = !isEditing && <PasteButton {...paste} />;
 
   return (
