@@ -29,11 +29,20 @@ const NEVER_THE_PLACE = regex`©|\b${anyOf(`
 const SELDOM_THE_PLACE = regex`\b${anyOf(`
   parking, car park, park at, park in, if, nearest, (?:of|after) hours,
   head office, write to, inc`)}\b`;
+const FOOTER = /\n\n.*\binc[., ]*$/;
 
 function isReadersOwn(above: string): boolean {
   const blocks = UNDER_A_PERSON.flatMap(cue => cue.exec(above) ?? []);
   return UNDER_OWN_LABEL.test(above) || !blocks.every(namesVenue);
 }
+
+const inContext = (text: string, span: TextSpan, time: TextSpan | null) => ({
+  // The previous address's label is no label of this one.
+  lead: leadOf(text, span).split('¤').pop() ?? '',
+  above: textBefore(text, span).split('¤').pop() ?? '',
+  gapToTime: time ? textBetween(text, span, time) : '',
+  isWithTime: time !== null && inOneSentence(text, span, time),
+});
 
 /** Picks the address to drive to, given where the booking's time stands. */
 export function chooseAddress(
@@ -41,40 +50,29 @@ export function chooseAddress(
   addresses: AddressCandidate[],
   time: TextSpan | null,
 ) {
-  // The previous address's label is no label of this one.
-  const own = (words: string) => words.split('¤').pop() ?? '';
-  const lead = (span: TextSpan) => own(leadOf(text, span));
-  const above = (span: TextSpan) => own(textBefore(text, span));
-  const gap = (span: TextSpan) => (time ? textBetween(text, span, time) : '');
-  const isWithTime = (span: TextSpan) =>
-    time !== null && inOneSentence(text, span, time);
-  const isInFooter = (span: TextSpan) =>
-    /\n\n.*\binc[., ]*$/.test(above(span)) && text.includes('unsubscribe');
-
   const rivals = addresses
-    .filter(address => !NEVER_THE_PLACE.test(lead(address)))
-    .filter(address => !isInFooter(address))
-    .filter(address => !isReadersOwn(above(address)) || isWithTime(address));
-  const { ranked, best } = rankBySigns(rivals, address => [
-    !SELDOM_THE_PLACE.test(lead(address)),
-    UNDER_PLACE_LABEL.test(above(address)),
-    isWithTime(address),
-    !gap(address).includes('\n\n'),
-    /\baddress\b/.test(lead(address)),
-    isWithTime(address) || !/¤|\n{3}/.test(gap(address)),
+    .map(address => ({ key: address.key, ...inContext(text, address, time) }))
+    .filter(({ lead }) => !NEVER_THE_PLACE.test(lead))
+    .filter(({ above }) => !(FOOTER.test(above) && /unsubscribe/.test(text)))
+    .filter(({ above, isWithTime }) => isWithTime || !isReadersOwn(above));
+  const { ranked, best } = rankBySigns(rivals, rival => [
+    !SELDOM_THE_PLACE.test(rival.lead),
+    UNDER_PLACE_LABEL.test(rival.above),
+    rival.isWithTime,
+    !rival.gapToTime.includes('\n\n'),
+    rival.lead.includes('address'),
+    rival.isWithTime || !/¤|\n{3}/.test(rival.gapToTime),
   ]);
 
   // An address may be given twice, and only once with its town.
-  const fullest = ({ key }: AddressCandidate) =>
+  const fullest = ({ key }: { key: string }) =>
     addresses
       .filter(address => address.key === key)
       .reduce((a, b) => (b.wording.length > a.wording.length ? b : a));
   const [first] = best;
   const isSettled = first && best.every(({ key }) => key === first.key);
-  return {
-    hasCandidate: rivals.length > 0,
-    chosen: isSettled ? fullest(first) : null,
-    // The excluded come last, in case the wording misled.
-    choices: [...ranked, ...addresses].map(each => fullest(each).wording),
-  };
+  const chosen = isSettled ? fullest(first) : null;
+  // The excluded come last, in case the wording misled.
+  const choices = [...ranked, ...addresses].map(each => fullest(each).wording);
+  return { chosen, choices, hasCandidate: rivals.length > 0 };
 }

@@ -1,5 +1,5 @@
 import { type FoldedText, foldText, wordingOf } from '../text/foldText';
-import { anyOf, finder, matcher } from '../text/patterns';
+import { anyOf, finder, matcher, regex } from '../text/patterns';
 import { type TextSpan, withoutOverlaps } from '../text/spans';
 import { MONTH } from '../text/vocabulary';
 import { readStreet } from './readStreet';
@@ -23,14 +23,15 @@ const NUMBERED_THING = anyOf(String.raw`
   copyright, ${MONTH}(?: \d\d?,?(?= 20\d\d))?`);
 const HOUSE_NUMBER = String.raw`\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?| 1/2)?`;
 const findNumbers = finder`\b(?=[1-9])(?<![$£€#/+]|\w-|\d[:.,]|© )${HOUSE_NUMBER} `;
-const noHouseAt = matcher`(?<=\b${NUMBERED_THING} )`;
+const NO_HOUSE = regex`\b${NUMBERED_THING} \S+ $`;
 const unitsAt = matcher`(?:\.?,?\s(?:${UNIT_NAME}|\d\d?[a-z]{2} floor)\b){1,2}`;
 const findMapLinks = finder`\bmaps[./?]\S{1,400}`;
 
 function readAddress(folded: FoldedText, number: TextSpan) {
   const text = folded.lower;
   const { start } = number;
-  const street = !noHouseAt(text, start) && readStreet(text, number.end);
+  const upToStreet = text.slice(Math.max(0, start - 20), number.end);
+  const street = !NO_HOUSE.test(upToStreet) && readStreet(text, number.end);
   if (!street) return null;
   const unitEnd = (unitsAt(text, street.end) ?? street).end;
   const town = readTown(text, unitEnd);

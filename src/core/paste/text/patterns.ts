@@ -9,9 +9,9 @@ export const MAX_MATCHES = 3000;
 
 export const wordSet = (words: string) => new Set(words.trim().split(/\s+/));
 
-/** A pattern for any phrase of a comma-separated list. */
+/** A pattern for any phrase of a comma-separated list, up to a word's end. */
 export const anyOf = (phrases: string) =>
-  `(?:${phrases.trim().replace(/,\s+/g, '|')})`;
+  `(?:(?:${phrases.trim().replace(/,\s+/g, '|')})(?![a-z]))`;
 
 // Three template tags, which build patterns from parts without doubled backslashes.
 type Template = [TemplateStringsArray, ...string[]];

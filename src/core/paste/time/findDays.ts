@@ -28,7 +28,7 @@ const LATER = 'next week|(?:weeks?|days) (?:from )?(?:today|tomorrow)';
 /** "Sun Valley", "sat nav" */
 const NO_WEEKDAY = String.raw`s(?:un|at)(?!${PART}| (?:at|from|the|to|${MONTH})\b) [a-z]`;
 
-const findDayMonth = finder`${START}${ORDINAL}${GAP}(${MONTH})(?![a-z])${YEAR}`;
+const findDayMonth = finder`${START}${ORDINAL}${GAP}(${MONTH})${YEAR}`;
 const findMonthDay = finder`\b(${MONTH})(?:\.?\s?|-| the )${ORDINAL}${NO_CLOCK}${YEAR}`;
 const findYearFirst = finder`\b(20\d\d)[-/.](\d\d?)[-/.](\d\d?)(?:t(?=\d)|\b)`;
 /** With no year, only a slash makes a date. */

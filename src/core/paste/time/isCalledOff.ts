@@ -8,7 +8,7 @@ const findRefusals = finder`\b${anyOf(`
   (?:unable to|cannot|can't|could not|couldn't) (?:confirm|accommodate|accept) your,
   (?:was not|could not be) (?:accepted|approved|confirmed),
   (?:had|we have|we need) to (?:cancel|decline),
-  cancellation(?: confirm|: your| of your)`)}`;
+  cancellation(?: confirm[a-z]+|: your| of your)`)}`;
 const STATEMENT = /\b(?:been|was|is|are|have|ve|we|you)(?: now|\s\w+ly)? $/;
 const HEADING = /(?:^\W*|\n|[:-] )(?:[a-z]+ ){0,2}(?<!\b(?:or|be|already) )$/;
 const CONDITION = regex`\b${anyOf(`

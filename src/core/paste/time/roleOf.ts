@@ -46,7 +46,7 @@ const ASIDE_LEADS = [
   MOVED_FROM,
 ];
 const GONE = anyOf(String.raw`
-  ${MOVED}, no longer, not available, unavailable, now (?:on |at )?[\d§]`);
+  ${MOVED}, no longer, not available, unavailable, now (?:on |at )?[\d§]\S*`);
 const ASIDE_TRAIL = regex`^ (?:daily|every)\b|^[^,]{0,45}\b(?:has been|is|was) ${GONE}`;
 const MAIL_DATE = /(?:^|\n)(?:from|subject):.*\n(?:.+\n){0,3}date: [§, ]*$/;
 /** "Arrive 10 minutes early at the desk by", but not "sign in to pay by". */
