@@ -65,8 +65,8 @@ export function RoadSection({ simulation }: SimulationProps) {
         onChange={mode => simulation.update(() => (maps.mode = mode))}
       />
       <p>
-        The car keeps to the clock. A move counts within 30 simulated seconds,
-        and traffic within 5 minutes.
+        The car moves as the clock runs. A move counts within 30 simulated
+        seconds, and traffic within 5 minutes.
       </p>
     </Fieldset>
   );

@@ -18,7 +18,7 @@ export function Toolbar({ simulation }: SimulationProps) {
         <a href="#panel">Controls</a>
       </nav>
       <output aria-label="Caption">
-        {caption || 'The real app, on a simulated phone and map.'}
+        {caption || 'The real app, with a simulated phone and traffic.'}
       </output>
     </>
   );

@@ -7,7 +7,8 @@ import type { RunningState } from '../../src/core/model';
 import { phaseStyles } from '../../src/theme/colors';
 import { launchChromium } from './chromium';
 
-const WAIT_MS = 60_000;
+/** The first page waits for Vite to compile the whole app. */
+const WAIT_MS = 120_000;
 /** Sheets are appended to the body. */
 const APP = '#phone, body > div';
 

@@ -56,3 +56,35 @@ demoTest('the panel says which alerts made a sound', async demo => {
   );
   assert.equal((await bannerTitles(demo))[0], 'Leave now');
 });
+
+const alarmSwitch = (demo: DemoPage) =>
+  demo.page.getByRole('switch', { name: 'Ring as an alarm' });
+
+demoTest('an alarm sounds on a muted phone until it is stopped', async demo => {
+  await demo.setChecked('Muted', true);
+  await demo.fillForm('airport', '2027-01-06T17:00', 0);
+  await demo.click(alarmSwitch(demo));
+  await demo.saveFirstTrip();
+  await demo.seePhase('relax');
+  await demo.press('Kill the app', '+15 min', '+15 min');
+  assert.deepEqual(await demo.readList('Delivered alerts'), [
+    '16:21 Get ready: Leave at 16:36 for Riverton Airport. (silent)',
+    '16:21 Alarm: Get ready for Riverton Airport. (made a sound)',
+  ]);
+  assert.deepEqual(await bannerTitles(demo), ['Alarm', 'Get ready']);
+
+  await demo.pressOnOverlay('Stop');
+  await demo.press('Open the app', '+1 min');
+  assert.deepEqual(await bannerTitles(demo), ['Get ready']);
+  assert.deepEqual(await demo.readList('Pending alerts'), [
+    '16:36 Leave now: Riverton Airport by 17:00.',
+    '16:36 Alarm: Leave now for Riverton Airport.',
+  ]);
+});
+
+demoTest('a phone without alarms has no switch for them', async demo => {
+  await demo.press('New trip');
+  await alarmSwitch(demo).waitFor();
+  await demo.setChecked('Has alarms (iOS 26.1)', false);
+  await alarmSwitch(demo).waitFor({ state: 'detached' });
+});
