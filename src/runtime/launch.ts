@@ -13,7 +13,10 @@ function startSyncs(store: RuntimeStore, locator: Locator, loaded: Loaded) {
   store.dispatch({ type: 'restored', records: loaded.records });
   const records = syncRecords(store, loaded);
   const alerts = syncAlerts(store, 'timeSensitive', records.afterTripIsStored);
-  const alarms = syncAlerts(store, 'alarm', records.afterTripIsStored);
+  // The notifications go first, so that even a crash inside AlarmKit leaves them set.
+  const alarms = syncAlerts(store, 'alarm', () =>
+    Promise.all([records.afterTripIsStored(), alerts.run()]),
+  );
   const liveActivity = syncLiveActivity(store);
   syncRelaunchOnMove(store);
   syncRecalculation(store, locator);

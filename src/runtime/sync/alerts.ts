@@ -19,7 +19,7 @@ async function allSucceed<T>(items: T[], work: (item: T) => Promise<void>) {
 export function syncAlerts(
   store: RuntimeStore,
   urgency: WantedAlert['urgency'],
-  afterTripIsStored: () => Promise<unknown>,
+  waitForTurn: () => Promise<unknown>,
 ): Reconciler {
   const { port, refusal } = CHANNELS[urgency];
   const scheduler = store.phone[port];
@@ -34,7 +34,7 @@ export function syncAlerts(
   async function reconcile(guard: Guard) {
     if (keyOf(wantedNow()) === syncedKey) return;
     syncedKey = null;
-    await afterTripIsStored();
+    await waitForTurn();
     const listed = await guard(scheduler.list()).catch(() => null);
     const wanted = wantedNow();
     const key = keyOf(wanted);

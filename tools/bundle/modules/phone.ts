@@ -76,7 +76,7 @@ function notificationMethods(app: AppProcess) {
 
 function alarmMethods(app: AppProcess) {
   const { device } = app;
-  const { alarms, clock } = device;
+  const { alarms, notifications, clock } = device;
   const isAllowed = () => device.permissions.alarms === 'granted';
   const callAlarmKit = <Result>(work: () => Result) =>
     app.call(() => {
@@ -87,6 +87,13 @@ function alarmMethods(app: AppProcess) {
     scheduleAlarm: (id, fireAt, title) =>
       callAlarmKit(() => {
         if (!isAllowed()) throw nativeError();
+        // A crash inside AlarmKit would then leave nothing to ring.
+        if (
+          ![...notifications.pending.values(), ...notifications.rung].some(
+            alert => alert.fireAt === fireAt,
+          )
+        )
+          device.faults.push(`"${title}" was set before its notification`);
         if (!UUID.test(id) || alarms.ids.includes(id)) {
           device.faults.push(`Alarm id ${id} is in use, or not a UUID`);
           throw nativeError();
