@@ -70,3 +70,13 @@ test('saved before a flight, the alert rings after landing', async () => {
   );
   expect(app.rung).toEqual(['leave 60']);
 });
+
+test('getting there early rings nothing, and going home again restores the alerts', async () => {
+  const there = driving(2, 17, 20000, 40);
+  const stayed = await offline(...there, { at: 120 });
+  expect([stayed.rung, stayed.look.history]).toEqual([[], ['arrived']]);
+  const left = await offline(...there, ...driving(22, 37, 40, 20000), {
+    at: 61,
+  });
+  expect(left.rung).toEqual(['ready 50', 'leave 60']);
+});

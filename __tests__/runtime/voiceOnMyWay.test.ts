@@ -50,14 +50,12 @@ describe('after a change since the last result', () => {
     expect(app.rung).toEqual(['ready 50']);
   });
 
-  test('a cold launch gives the new figure or calls the old one old', async () => {
+  test('a cold launch gives the new figure', async () => {
     const app = await saved(
       { at: 1, app: 'kill' },
       { at: 57, drive: 52, delaySec: 1 },
     );
-    expect(await onMyWay(app)).toMatch(
-      /at 10:50, 20 minutes late|Traffic not updated since 09:00/,
-    );
+    expect(await onMyWay(app)).toMatch(/at 10:50, 20 minutes late/);
   });
 
   test('a cancel during the wait is what it reports', async () => {

@@ -30,7 +30,7 @@ function outwardSecAfter(
  */
 export function estimateDrive(
   { known, origin, isOriginGuessed, destination, isOnTheWay }: TrafficQuestion,
-  movingSec = 0,
+  { movingSec = 0, isThere = false } = {},
 ): Drive | null {
   if (!known) return null;
   const knownM = metresBetween(originOf(known), destination);
@@ -55,7 +55,10 @@ export function estimateDrive(
   // Before setting off a guess buys no time. After, a fast road must not reach zero with miles to go.
   const shareLeft =
     isOnTheWay && distanceM < real.distanceM ? distanceM / real.distanceM : 1;
-  const driveSec = Math.round(Math.max(estimate, real.driveSec * shareLeft));
+  // Being at the destination is no guess.
+  const driveSec = isThere
+    ? 0
+    : Math.round(Math.max(estimate, real.driveSec * shareLeft));
 
   // On the way, standing still is news too: it puts the ETA back.
   const isNews = isOnTheWay

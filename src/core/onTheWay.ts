@@ -35,7 +35,7 @@ export const markOnMyWay = (
     readyAlertAt: rangAt(trip.readyAlertAt, now),
     leaveAlertAt: rangAt(trip.leaveAlertAt, now),
   },
-  tracking: { ...tracking, isRecalculating: false, isTriggered: true },
+  tracking: { ...tracking, isTriggered: true },
 });
 
 /** The app's guess only puts the leave alert back. */
@@ -47,7 +47,7 @@ export const noticeDeparture = (
     ...setOff(trip, true, now),
     leaveAlertAt: trailingLeaveAlertAt(trip, true, now),
   },
-  tracking: { ...tracking, isRecalculating: false, isTriggered: true },
+  tracking: { ...tracking, isTriggered: true },
 });
 
 function backToPhases(
@@ -62,6 +62,7 @@ function backToPhases(
     tracking: {
       ...atPhaseStart(tracking, now),
       trail: [],
+      // One asked on the way leaves out expected traffic.
       isRecalculating: false,
       isTriggered: true,
     },

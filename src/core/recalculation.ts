@@ -1,4 +1,8 @@
-import { alertsFollowing, trailingLeaveAlertAt } from './alerts/times';
+import {
+  alertsFollowing,
+  isWaitingThere,
+  trailingLeaveAlertAt,
+} from './alerts/times';
 import { isAboutToLeave, isDriving, isFurtherAlong } from './departure';
 import { driveOf, originOf } from './drive';
 import { estimateDrive } from './estimate';
@@ -64,18 +68,25 @@ function retimed(
 /** Takes in what Maps said, or failing that an estimate. */
 export function withTrafficReport(
   running: Running,
-  question: TrafficQuestion,
+  asked: TrafficQuestion,
   report: TrafficReport,
   now: number,
 ): Running {
   const { trip, tracking } = running;
+  // The driver may have set off while Maps was answering.
+  const question = { ...asked, isOnTheWay: trip.state === 'onMyWay' };
   const { drive: answer, failure } = trafficResult(question, report, now);
   const ended = withTracking(running, {
     askedFrom: question.origin,
     isRecalculating: false,
     failure,
   });
-  const result = answer ?? estimateDrive(question, tracking.movingSec);
+  const result =
+    answer ??
+    estimateDrive(question, {
+      movingSec: tracking.movingSec,
+      isThere: isWaitingThere(trip),
+    });
   if (!result) return ended;
 
   const current = driveOf(trip);

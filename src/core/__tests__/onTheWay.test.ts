@@ -16,13 +16,12 @@ import {
   tripWith,
 } from './samples';
 
-const ASKS_AGAIN = { isRecalculating: false, isTriggered: true };
 const BUSY = { isRecalculating: true };
 
 test('a tap cancels the alerts still ahead', () => {
   expect(markOnMyWay(runningWith({}, BUSY), min(55))).toMatchObject({
     trip: { ...tappedAt(55), ...alertTimes(50, null) },
-    tracking: ASKS_AGAIN,
+    tracking: { ...BUSY, isTriggered: true },
   });
 });
 
@@ -42,7 +41,7 @@ test.each([
       noticeDeparture(runningWith({ leaveAt: min(leave) }, BUSY), min(55)),
     ).toMatchObject({
       trip: { ...noticedAt(55), leaveAlertAt: min(alert) },
-      tracking: ASKS_AGAIN,
+      tracking: { ...BUSY, isTriggered: true },
     });
   },
 );
@@ -61,7 +60,8 @@ test.each([
     const { trip, tracking } = markNotLeft(running, min(now));
     expect(trip).toEqual(tripWith({ state, ...alertTimes(...alerts) }));
     expect(tracking).toMatchObject({
-      ...ASKS_AGAIN,
+      isRecalculating: false,
+      isTriggered: true,
       trail: [],
       phaseOrigin: point(9000),
     });

@@ -119,6 +119,17 @@ test.each([
   },
 );
 
+test('of an answer asked for before setting off, only live traffic counts', () => {
+  const report = { answers: { live: 1860, expected: 1980 }, failure: null };
+  const { trip } = withTrafficReport(
+    runningWith(tappedAt(55)),
+    questionWith(),
+    report,
+    min(55),
+  );
+  expect(trip.etaAt).toBe(min(86));
+});
+
 test('on the way, an answer renews the ETA and the progress, and the leave alert recedes', () => {
   expect(recalculated(runningWith(noticedAt(52)), 55, 28, 18000)).toMatchObject(
     {

@@ -166,7 +166,7 @@ describe('an estimate', () => {
     for (const [northM, moving = 0] of moves) {
       estimate = estimateDrive(
         questionWith({ known, origin: point(northM), ...changes }),
-        moving * 60,
+        { movingSec: moving * 60, isThere: northM === 0 },
       );
       known = estimate ?? known;
     }
@@ -220,6 +220,8 @@ describe('an estimate', () => {
       {},
       53.9,
     ],
+    ['is zero at the destination', [[0]], {}, 0],
+    ['and the real answer again on leaving it', [[0], [5000]], {}, 30],
     ['shrinks on the way', [[16000]], ON_THE_WAY, 24.5],
     ['no faster than the distance does', [[1000]], ON_THE_WAY, 1.5],
     ['counts no slow way out on the way', [[40000, 40]], ON_THE_WAY, 53.9],

@@ -114,7 +114,7 @@ test.each([
   [noticedAt(55), "You're running late: School by 01:40."],
   [
     { state: 'leave', reminderAt: min(63.5) },
-    'You still need to leave: You would reach School at 01:34, 4 min late with your 10 min buffer.',
+    'You still need to leave: You would reach School at 01:33, 3 min late with your 10 min buffer.',
   ],
   [
     { state: 'leave', reminderAt: min(73), bufferMin: 0 },

@@ -1,4 +1,5 @@
-import { etaLeavingAt, minutesLateFor, shownEta } from '../eta';
+import { etaLeavingAt } from '../eta';
+import { minutesPast, parkBy } from '../leaveTime';
 import type { AlertKind, Regional, RunningTrip } from '../model';
 import type { FailedSave } from '../state';
 import { clockText } from '../time/wording';
@@ -27,12 +28,13 @@ function timedBody(
     case 'leave':
       return `${name} by ${clockText(trip.deadline, regional)}.`;
     case 'reminder': {
+      // Rounded down, as on the red card.
       const etaAt = etaLeavingAt(trip, fireAt);
-      const lateMin = minutesLateFor(trip, etaAt);
+      const lateMin = minutesPast(parkBy(trip), etaAt);
       const buffer =
         trip.bufferMin > 0 ? ` with your ${trip.bufferMin} min buffer` : '';
       const lateness = lateMin > 0 ? `, ${lateMin} min late${buffer}` : '';
-      return `You would reach ${name} at ${clockText(shownEta(etaAt), regional)}${lateness}.`;
+      return `You would reach ${name} at ${clockText(etaAt, regional)}${lateness}.`;
     }
   }
 }
