@@ -54,6 +54,17 @@ describe('on a fresh install the preview offers to ask for location', () => {
     expectText('Keep up while locked');
   });
 
+  test('and its drive outlasts the permission pages with no signal', async () => {
+    const app = await asked(true);
+    await app.after(() =>
+      app.phone.permissions.set({ notifications: 'notAsked' }),
+    );
+    await app.live({ at: 5, maps: 'offline' });
+    for (const label of ['Save', 'Continue', 'Continue'])
+      await app.press(label);
+    expect(app.look.leaveAlertAt).toBe(60);
+  });
+
   test('and after a refusal asks for an origin', async () => {
     const app = await asked(false);
     await app.pickPlace('Starting from', 'home');

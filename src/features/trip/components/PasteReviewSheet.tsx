@@ -31,7 +31,10 @@ export function PasteReviewSheet({
   const { now } = useClock();
   const [address, setAddress] = useState(pasted.address ?? '');
   const [time, setTime] = useState(pasted.time);
-  const hasSomething = address.trim() !== '' || time !== null;
+  // With choices, Use is there from the start, so that the rows stay under the finger.
+  const hasChoices =
+    pasted.addressChoices.length + pasted.timeChoices.length > 0;
+  const hasSomething = hasChoices || address.trim() !== '' || time !== null;
 
   return (
     <Sheet
@@ -81,7 +84,7 @@ export function PasteReviewSheet({
         textOf={choice => deadlineText(choice, now(), regional)}
         onChoose={setTime}
       />
-      {time === null && (
+      {pasted.time === null && (
         <AppText color={appColors.textSecondary}>
           Only a clear time for today or tomorrow is filled in.
         </AppText>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useClockSelector } from '../../../components/clock';
+import { isLocationAllowed } from '../../../core/permissions';
 import type { Quote } from '../../../core/quote';
 import { startOfMinute } from '../../../core/time/deadlines';
 import { areMinutesValid, validateDeadline } from '../../../core/validation';
@@ -14,7 +15,8 @@ import { DEBOUNCE_MS } from './usePlaceSearch';
 export function useQuote(plan: SaveRequest): Quote | null | undefined {
   const { destination, pickedOrigin, deadline, bufferMin } = plan;
   const commands = useCommands();
-  const location = useRuntimeState('permissionStatus')?.location;
+  const permissionStatus = useRuntimeState('permissionStatus');
+  const mayLocate = isLocationAllowed(permissionStatus);
   const isForeground = useRuntimeState('isForeground');
   // An edit must not save an older drive over the trip's newer one.
   const runningDriveSec = useRuntimeState('trip')?.driveSec;
@@ -25,12 +27,12 @@ export function useQuote(plan: SaveRequest): Quote | null | undefined {
   }>();
   const askedRoute = useRef<string>(undefined);
 
-  const route = JSON.stringify({ destination, pickedOrigin, location });
+  const route = JSON.stringify({ destination, pickedOrigin, mayLocate });
   const shownQuote = answer?.route === route ? answer.quote : undefined;
   const canAsk =
     isForeground &&
     (pickedOrigin === undefined
-      ? location !== 'notAsked'
+      ? permissionStatus?.location !== 'notAsked'
       : pickedOrigin !== null) &&
     validateDeadline(deadline, minute) === null &&
     areMinutesValid('bufferMin', bufferMin);
