@@ -38,6 +38,16 @@ test('a short drive is still offered a 5 minute buffer', async () => {
   expectText('Use a 5 min buffer for delays');
 });
 
+test('an edit on the way promises no leave time, since no alert will ring', async () => {
+  const app = await shown(SAVE, { at: 45, do: 'onMyWay' });
+  await app.press('Edit');
+  await app.pickDeadline(300);
+  expectText(/^You stay on your way/);
+  expectNoText(/^Leave at/);
+  await app.press('Save');
+  expect(app.look).toMatchObject({ state: 'onMyWay', leaveAlertAt: null });
+});
+
 describe('on a fresh install the preview offers to ask for location', () => {
   async function asked(isAllowed) {
     const app = await shownWith({ location: 'notAsked' });

@@ -24,6 +24,8 @@ type Missing = 'destination' | 'validFields' | 'permission' | 'origin' | 'maps';
 export type TripPreview =
   | { kind: 'waiting'; for: Missing }
   | { kind: 'failed'; failure: RecalculationFailure | null }
+  /** An edit stays on the way, so there is no leave time to promise. */
+  | { kind: 'onTheWay' }
   | PreviewTimes;
 
 interface PreviewContext {
@@ -51,6 +53,7 @@ export function tripPreview(
   if (deadline === null || Object.keys(validateDraft(draft, now)).length > 0)
     return waitingFor('validFields');
   if (!quote) return waitingFor('maps');
+  if (quote.question.isOnTheWay) return { kind: 'onTheWay' };
 
   const drive = driveToSave(quote, draft.manualDriveMin);
   if (!drive) return { kind: 'failed', failure: quote.failure };

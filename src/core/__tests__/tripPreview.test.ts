@@ -65,6 +65,11 @@ test('with none it fails, until there are manual minutes', () => {
   });
 });
 
+test('an edit on the way has no leave time', () => {
+  const question = questionWith({ isOnTheWay: true });
+  expect(preview({}, { ...answered, question })).toEqual({ kind: 'onTheWay' });
+});
+
 test('no alarm is promised while the permissions are unknown', () => {
   expect(preview({}, answered, null).alarmAdvice).toBe('notPossible');
 });

@@ -1,5 +1,5 @@
 import { AppButton, AppText, Surface } from '../../../components/ui';
-import type { TripPreview } from '../../../core/tripPreview';
+import type { PreviewTimes, TripPreview } from '../../../core/tripPreview';
 import { appColors } from '../../../theme';
 import { driveFailureText } from '../failureTexts';
 import { PreviewDetails, type PreviewDetailsProps } from './PreviewDetails';
@@ -11,6 +11,17 @@ const WAITING_TEXTS = {
   origin: 'Choose where you start from to see when to leave.',
   maps: 'Getting the drive time…',
 };
+
+function noteFor(preview: Exclude<TripPreview, PreviewTimes>) {
+  switch (preview.kind) {
+    case 'waiting':
+      return WAITING_TEXTS[preview.for];
+    case 'failed':
+      return `${driveFailureText(preview.failure)}. You can enter the drive time yourself.`;
+    case 'onTheWay':
+      return 'You stay on your way after saving. For a leave time and its alerts, tap "Not left yet" on the trip.';
+  }
+}
 
 interface TripPreviewCardProps extends Omit<PreviewDetailsProps, 'preview'> {
   preview: TripPreview;
@@ -27,11 +38,7 @@ export function TripPreviewCard({
       {preview.kind === 'ready' ? (
         <PreviewDetails preview={preview} {...rest} />
       ) : (
-        <AppText color={appColors.textSecondary}>
-          {preview.kind === 'failed'
-            ? `${driveFailureText(preview.failure)}. You can enter the drive time yourself.`
-            : WAITING_TEXTS[preview.for]}
-        </AppText>
+        <AppText color={appColors.textSecondary}>{noteFor(preview)}</AppText>
       )}
       {preview.kind === 'waiting' && preview.for === 'permission' && (
         <AppButton

@@ -18,8 +18,8 @@ export function useQuote(plan: SaveRequest): Quote | null | undefined {
   const permissionStatus = useRuntimeState('permissionStatus');
   const mayLocate = isLocationAllowed(permissionStatus);
   const isForeground = useRuntimeState('isForeground');
-  // An edit must not save an older drive over the trip's newer one.
-  const runningDriveSec = useRuntimeState('trip')?.driveSec;
+  // An edit must not fall behind its trip, which carries on under the form.
+  const { driveSec, state } = useRuntimeState('trip') ?? {};
   const minute = useClockSelector(startOfMinute);
   const [answer, setAnswer] = useState<{
     route: string;
@@ -59,7 +59,7 @@ export function useQuote(plan: SaveRequest): Quote | null | undefined {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [canAsk, route, deadline, bufferMin, minute, runningDriveSec]);
+  }, [canAsk, route, deadline, bufferMin, minute, driveSec, state]);
 
   return shownQuote;
 }
