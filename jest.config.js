@@ -3,6 +3,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./__tests__/support/setup.js'],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
   testTimeout: 120000,
   transformIgnorePatterns: [

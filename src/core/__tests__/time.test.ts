@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { nextHalfHour, nextTimeOfDay } from '../time/deadlines';
 import { MINUTE } from '../time/units';
 import { clockText } from '../time/wording';
-import { instantsShowing } from '../time/zone';
+import { instantsShowing, offsetAt } from '../time/zone';
 
 const at = Date.parse;
 const NEW_YORK = 'America/New_York';
@@ -60,3 +60,13 @@ test.each([
     at(expected),
   );
 });
+
+test.each([
+  ['GMT+0530', 330],
+  ['GMT-0330', -210],
+])(
+  'the zone %s, which Intl refuses, is %d minutes from UTC',
+  (zone, minutes) => {
+    expect(offsetAt(0, zone)).toBe(minutes * 60000);
+  },
+);

@@ -1,5 +1,0 @@
-module.exports = {
-  rootDir: '../..',
-  roots: ['<rootDir>/tools/mutation'],
-  testMatch: ['**/coreTests.js'],
-};
