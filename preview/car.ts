@@ -18,7 +18,7 @@ export function pointTowards(from: GeoPoint, goal: GeoPoint, metres: number) {
 }
 
 /** Carries the phone along, as fast as the traffic allows. */
-export class Car {
+export class SimulatedCar {
   private goal: GeoPoint | null = null;
 
   constructor(private readonly phone: StandInPhone) {}

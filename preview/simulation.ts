@@ -2,7 +2,7 @@ import { StandInPhone } from '../src/api/standin';
 import { SECOND } from '../src/core/time/units';
 import type { Runtime } from '../src/runtime';
 import { startApp } from '../src/startApp';
-import { Car } from './car';
+import { SimulatedCar } from './car';
 import { SampleTrip } from './sampleTrip';
 
 /** Simulated seconds for each real one. */
@@ -31,7 +31,7 @@ function browserRegional() {
 /** The stand-in phone, with its clock moved along by the browser's. */
 export class Simulation {
   readonly phone: StandInPhone;
-  readonly car: Car;
+  readonly car: SimulatedCar;
   readonly sampleTrip = new SampleTrip(this);
   speed: Speed = 'normal';
   /** A new key mounts the app afresh, on Home. */
@@ -51,7 +51,7 @@ export class Simulation {
         this.appKey++;
       },
     });
-    this.car = new Car(this.phone);
+    this.car = new SimulatedCar(this.phone);
   }
 
   get runtime() {
