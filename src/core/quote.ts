@@ -74,7 +74,7 @@ export function quoteQuestion(
   };
 }
 
-/** Maps' answer; failing that the user's minutes; failing those, what the edited trip knew. */
+/** Maps' answer; failing that the user's minutes; failing those, what the edited trip or the preview knew. */
 export function driveToSave(
   { drive, question }: Quote,
   manualDriveMin: number | undefined,

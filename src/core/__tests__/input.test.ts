@@ -20,6 +20,9 @@ const draft = {
 test('the limits themselves are allowed', () =>
   expect(validateDraft(draft, 0)).toEqual({}));
 
+test('the seven days count from now', () =>
+  expect(validateDraft({ ...draft, deadline: 8 * DAY }, DAY)).toEqual({}));
+
 test.each([
   [{ destination: null }, 'missing'],
   [{ destination: { ...place, lat: 91 } }, 'missing'],
