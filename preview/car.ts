@@ -1,9 +1,7 @@
 import type { StandInPhone } from '../src/api/standin';
+import { METRES_PER_SECOND } from '../src/api/standin/maps';
 import { metresBetween } from '../src/core/geo';
 import type { GeoPoint } from '../src/core/model';
-
-/** The speed that the stand-in Maps assumes on a clear road, so its answers come true. */
-const METRES_PER_SECOND = 11;
 
 /** In a straight line, and never past the goal. Negative metres lead away. */
 export function pointTowards(from: GeoPoint, goal: GeoPoint, metres: number) {

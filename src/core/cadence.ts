@@ -10,6 +10,7 @@ import {
   SMALLEST_SHIFT,
   USUAL_CADENCE,
 } from './thresholds';
+import { firstAfter } from './time/firstAfter';
 import type { Running } from './tracking';
 
 function nextByClock(trip: RunningTrip, lastAttemptAt: number): number {
@@ -40,11 +41,12 @@ export function nextRecalculationAt(running: Running, now: number): number {
   if (isTriggered || hasMoved) return earliest;
 
   // A recalculation takes a fresh fix, which is what an arrival and a reminder need.
-  const forFix = (dueAt: number) =>
-    dueAt > lastAttemptAt ? Math.max(dueAt, earliest) : Infinity;
+  const fixNeededAt = firstAfter(lastAttemptAt, [
+    arrivalDueAt(running, now),
+    nextReminderAt(running, now),
+  ]);
   return Math.min(
     nextByClock(running.trip, lastAttemptAt),
-    forFix(arrivalDueAt(running, now)),
-    forFix(nextReminderAt(running, now)),
+    Math.max(fixNeededAt, earliest),
   );
 }

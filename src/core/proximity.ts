@@ -4,14 +4,17 @@ import { ARRIVAL_RADIUS_M, FAR_M, MOVE_M, NEAR_RADIUS_M } from './thresholds';
 import { destinationOf, metresToGo } from './trip';
 
 /** Coming in takes a good fix. Going out takes one that is outside by more than its own accuracy. */
+const isWithin = (outsideByM: number, fix: Fix, wasWithin: boolean) =>
+  wasWithin ? outsideByM <= fix.accuracyM : isAccurate(fix) && outsideByM <= 0;
+
 export function proximityAt(trip: RunningTrip, fix: Fix): Proximity {
+  const { proximity } = trip;
   const distanceM = metresToGo(trip, fix);
-  const isWithin = (radiusM: number, wasWithin: boolean) =>
-    wasWithin
-      ? distanceM <= radiusM + fix.accuracyM
-      : isAccurate(fix) && distanceM <= radiusM;
-  if (isWithin(ARRIVAL_RADIUS_M, trip.proximity === 'there')) return 'there';
-  return isWithin(NEAR_RADIUS_M, trip.proximity !== 'away') ? 'near' : 'away';
+  if (isWithin(distanceM - ARRIVAL_RADIUS_M, fix, proximity === 'there'))
+    return 'there';
+  return isWithin(distanceM - NEAR_RADIUS_M, fix, proximity !== 'away')
+    ? 'near'
+    : 'away';
 }
 
 /** Notes how far off the phone has been. The same object if that is no news. */

@@ -7,6 +7,7 @@ import type { FixAccuracy } from './model';
 import { isLocationAllowed } from './permissions';
 import type { PlannerState } from './state';
 import { LIVE_TRAFFIC_HORIZON } from './thresholds';
+import { firstAfter } from './time/firstAfter';
 import { isLeavingFarOff } from './traffic';
 import { expiryOf } from './trip';
 
@@ -47,17 +48,15 @@ export function nextWakeAt(state: PlannerState, now: number): number {
   const { running } = state;
   if (!running) return Infinity;
   const { trip } = running;
-  const ahead = (instant: number | null) =>
-    instant !== null && instant > now ? instant : Infinity;
-  return Math.min(
-    ahead(recalculationDueAt(state, now)),
-    ahead(trip.leaveAt - LIVE_TRAFFIC_HORIZON),
-    ahead(trip.readyAlertAt),
-    ahead(trip.leaveAlertAt),
-    ahead(nextReminderAt(running, now)),
-    ahead(stallsAt(running, now)),
-    ahead(arrivalDueAt(running, now)),
-    ahead(activityEndsAt(trip)),
+  return firstAfter(now, [
+    recalculationDueAt(state, now),
+    trip.leaveAt - LIVE_TRAFFIC_HORIZON,
+    trip.readyAlertAt,
+    trip.leaveAlertAt,
+    nextReminderAt(running, now),
+    stallsAt(running, now),
+    arrivalDueAt(running, now),
+    activityEndsAt(trip),
     expiryOf(trip),
-  );
+  ]);
 }

@@ -9,35 +9,24 @@ export interface WallTime {
   minute: number;
 }
 
-interface ZoneMemo {
-  formatter: Intl.DateTimeFormat;
-  offsetByUtcDay: Map<number, number>;
-}
+type OffsetReader = (instant: number) => number;
 
-// Intl is slow, and its answers for a zone never change.
-const zoneMemos = new Map<string, ZoneMemo>();
-
-function memoFor(timeZone: string): ZoneMemo {
-  let memo = zoneMemos.get(timeZone);
-  if (!memo) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    memo = { formatter, offsetByUtcDay: new Map() };
-    zoneMemos.set(timeZone, memo);
-  }
-  return memo;
+function memoized<Key, Value>(compute: (key: Key) => Value) {
+  const values = new Map<Key, Value>();
+  return (key: Key) => {
+    let value = values.get(key);
+    if (value === undefined) values.set(key, (value = compute(key)));
+    return value;
+  };
 }
 
 const asUtc = ({ year, month, day, hour, minute }: WallTime) =>
   Date.UTC(year, month - 1, day, hour, minute);
 
-function measureOffset({ formatter }: ZoneMemo, instant: number): number {
+function measureOffset(
+  formatter: Intl.DateTimeFormat,
+  instant: number,
+): number {
   const text = formatter.format(instant);
   const [month = 0, day = 0, year = 0, shownHour = 0, minute = 0] = (
     text.match(/\d+/g) ?? []
@@ -51,35 +40,39 @@ function measureOffset({ formatter }: ZoneMemo, instant: number): number {
   return wall - Math.floor(instant / MINUTE) * MINUTE;
 }
 
-function offsetAtStartOf(memo: ZoneMemo, utcDay: number): number {
-  let offset = memo.offsetByUtcDay.get(utcDay);
-  if (offset === undefined) {
-    offset = measureOffset(memo, utcDay * DAY);
-    memo.offsetByUtcDay.set(utcDay, offset);
-  }
-  return offset;
+/** Intl is slow, and its answers for a zone never change. */
+function namedZoneReader(timeZone: string): OffsetReader {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  const atStartOf = memoized((utcDay: number) =>
+    measureOffset(formatter, utcDay * DAY),
+  );
+  return instant => {
+    const utcDay = Math.floor(instant / DAY);
+    const offset = atStartOf(utcDay);
+    const clocksChange = offset !== atStartOf(utcDay + 1);
+    return clocksChange ? measureOffset(formatter, instant) : offset;
+  };
 }
 
 /** iOS names a zone that is only an offset like GMT+0530, and Intl refuses that. */
-function fixedOffsetOf(timeZone: string): number | null {
+const readerFor = memoized((timeZone: string): OffsetReader => {
   const [, sign, hours, minutes] =
     /^GMT([+-])(\d\d)(\d\d)$/.exec(timeZone) ?? [];
-  if (!sign) return null;
-  return (
-    (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE
-  );
-}
+  if (!sign) return namedZoneReader(timeZone);
+  const size = (Number(hours) * 60 + Number(minutes)) * MINUTE;
+  return () => (sign === '-' ? -size : size);
+});
 
 /** Date's own getters are no use: Hermes keeps the zone that it started in. */
-export function offsetAt(instant: number, timeZone: string): number {
-  const fixedOffset = fixedOffsetOf(timeZone);
-  if (fixedOffset !== null) return fixedOffset;
-  const memo = memoFor(timeZone);
-  const utcDay = Math.floor(instant / DAY);
-  const offset = offsetAtStartOf(memo, utcDay);
-  const clocksChange = offset !== offsetAtStartOf(memo, utcDay + 1);
-  return clocksChange ? measureOffset(memo, instant) : offset;
-}
+export const offsetAt = (instant: number, timeZone: string) =>
+  readerFor(timeZone)(instant);
 
 export function wallTimeAt(instant: number, timeZone: string): WallTime {
   const shifted = new Date(instant + offsetAt(instant, timeZone));
@@ -102,11 +95,10 @@ export const localDayAt = (instant: number, timeZone: string) =>
  */
 export function instantsShowing(wall: WallTime, timeZone: string): number[] {
   const utc = asUtc(wall);
-  const offsets = new Set([
-    offsetAt(utc - DAY, timeZone),
-    offsetAt(utc + DAY, timeZone),
-  ]);
-  return [...offsets]
-    .map(offset => utc - offset)
-    .filter(instant => instant + offsetAt(instant, timeZone) === utc);
+  const before = offsetAt(utc - DAY, timeZone);
+  const after = offsetAt(utc + DAY, timeZone);
+  if (before === after) return [utc - before];
+  return [utc - before, utc - after].filter(
+    instant => instant + offsetAt(instant, timeZone) === utc,
+  );
 }

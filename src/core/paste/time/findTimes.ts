@@ -26,9 +26,11 @@ const HEADS_MESSAGE = /(?:^|\n)[^\w\n]*(?:(?:sent|received|date|on)\W+){0,2}$/;
 const isOldDate = ({ kind, readings }: DayMention) =>
   kind === 'date' && readings.every(days => days <= 0);
 
-const EPOCH = { year: 1970, month: 1, day: 1, hour: 0 };
 const instantsAt = (days: number, minute: number, zone: string) =>
-  instantsShowing({ ...EPOCH, day: EPOCH.day + days, minute }, zone);
+  instantsShowing(
+    { year: 1970, month: 1, day: 1 + days, hour: 0, minute },
+    zone,
+  );
 
 /** Every time in the text, with its day. */
 export function findTimes(source: string, context: PasteContext) {
