@@ -1,4 +1,4 @@
-import { originOf } from './drive';
+import { driveOrigin } from './drive';
 import { metresBetween } from './geo';
 import type { Drive, GeoPoint, PermissionStatus } from './model';
 import { NEAR_RADIUS_M } from './thresholds';
@@ -25,7 +25,7 @@ function isNight(instant: number, timeZone: string) {
 /** A return trip starts at its destination, but does not stay there. */
 const startsNear = ({ drive, destination }: AlarmPlan) =>
   drive.driveSource !== 'here' &&
-  metresBetween(originOf(drive), destination) <= NEAR_RADIUS_M;
+  metresBetween(driveOrigin(drive), destination) <= NEAR_RADIUS_M;
 
 export function alarmAdvice(
   plan: AlarmPlan,

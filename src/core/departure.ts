@@ -1,5 +1,5 @@
 import { isLeaveAlertOwed } from './alerts/times';
-import { originOf } from './drive';
+import { driveOrigin } from './drive';
 import { isAccurate, isJump } from './fixes';
 import { metresBetween } from './geo';
 import type { Drive, Fix, RunningTrip } from './model';
@@ -79,7 +79,7 @@ export const isAnsweringAlert = ({ trip, tracking }: Running) =>
 
 export const isFurtherAlong = (before: Drive, after: Drive) =>
   after.driveSec < before.driveSec &&
-  metresBetween(originOf(before), originOf(after)) >= DEPARTURE_M;
+  metresBetween(driveOrigin(before), driveOrigin(after)) >= DEPARTURE_M;
 
 /** When a driver who is still owed the leave alert no longer counts as on the way, or Infinity. */
 export function stallsAt({ trip, tracking }: Running, now: number): number {

@@ -5,7 +5,7 @@ export interface Origin extends GeoPoint {
   name?: string | null;
 }
 
-export const originOf = (drive: Drive): Origin => ({
+export const driveOrigin = (drive: Drive): Origin => ({
   lat: drive.originLat,
   lng: drive.originLng,
   name: drive.originName,
@@ -29,7 +29,7 @@ export const driveFrom = (
 /** A trip's drive without the rest of the trip, so that it can be spread over another. */
 export const driveOf = (trip: Drive): Drive => ({
   ...driveFrom(
-    originOf(trip),
+    driveOrigin(trip),
     trip.driveSec,
     trip.driveSource,
     trip.trafficComputedAt,

@@ -1,4 +1,4 @@
-import { driveFrom, originOf } from './drive';
+import { driveFrom, driveOrigin } from './drive';
 import { metresBetween } from './geo';
 import type { Drive } from './model';
 import {
@@ -33,7 +33,7 @@ export function estimateDrive(
   { movingSec = 0, isThere = false } = {},
 ): Drive | null {
   if (!known) return null;
-  const knownM = metresBetween(originOf(known), destination);
+  const knownM = metresBetween(driveOrigin(known), destination);
   const distanceM = metresBetween(origin, destination);
   const real = known.estimatedFrom ?? {
     driveSec: known.driveSec,
@@ -64,7 +64,7 @@ export function estimateDrive(
   const isNews = isOnTheWay
     ? !isOriginGuessed
     : driveSec !== known.driveSec &&
-      metresBetween(originOf(known), origin) >= MOVE_M;
+      metresBetween(driveOrigin(known), origin) >= MOVE_M;
   return isNews
     ? {
         ...driveFrom(origin, driveSec, 'estimate', known.trafficComputedAt),

@@ -4,7 +4,7 @@ import {
   trailingLeaveAlertAt,
 } from './alerts/times';
 import { isAboutToLeave, isDriving, isFurtherAlong } from './departure';
-import { driveOf, originOf } from './drive';
+import { driveOf, driveOrigin } from './drive';
 import { estimateDrive } from './estimate';
 import { etaLeavingAt } from './eta';
 import { servesAsOrigin } from './fixes';
@@ -54,7 +54,7 @@ function retimed(
     };
   }
   const isTrafficAlone =
-    metresBetween(tracking.phaseOrigin, originOf(drive)) < MOVE_M;
+    metresBetween(tracking.phaseOrigin, driveOrigin(drive)) < MOVE_M;
   const after = {
     ...trip,
     ...alertsFollowing(before, trip, { isInDoubt, isTrafficAlone }, now),

@@ -1,4 +1,4 @@
-import { originOf } from './drive';
+import { driveOrigin } from './drive';
 import { metresMoved } from './fixes';
 import { metresBetween } from './geo';
 import type { Drive, Fix } from './model';
@@ -38,6 +38,6 @@ export function weighResult(
 
 /** The surprise came of a move, and this fix shows that the move never happened. */
 export function wasWildFix({ before, result }: Surprise, fix: Fix): boolean {
-  const [from, to] = [originOf(before), originOf(result)];
+  const [from, to] = [driveOrigin(before), driveOrigin(result)];
   return metresMoved(to, fix) - metresBetween(from, fix) >= MOVE_M;
 }

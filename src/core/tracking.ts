@@ -1,4 +1,4 @@
-import { type Origin, originOf } from './drive';
+import { type Origin, driveOrigin } from './drive';
 import { metresMoved } from './fixes';
 import type { Fix, GeoPoint, RunningTrip } from './model';
 import { isParked, NO_STAYS, type Stays } from './stays';
@@ -46,9 +46,9 @@ export const trackingFor = (
   stays: NO_STAYS,
   progressAt: lastAttemptAt ?? 0,
   movingSec: 0,
-  phaseOrigin: originOf(trip),
+  phaseOrigin: driveOrigin(trip),
   wasParked: false,
-  askedFrom: originOf(trip),
+  askedFrom: driveOrigin(trip),
   lastAttemptAt,
   isRecalculating: false,
   isTriggered: false,

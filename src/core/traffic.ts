@@ -1,4 +1,4 @@
-import { driveFrom, originOf, type Origin } from './drive';
+import { driveFrom, driveOrigin, type Origin } from './drive';
 import { metresBetween } from './geo';
 import { type Goal, leaveAtFor, parkBy } from './leaveTime';
 import type { Drive, GeoPoint, MapsFailure } from './model';
@@ -86,7 +86,7 @@ function isHalfAnswerTrusted(
   const { known, origin } = question;
   if (known?.driveSource !== 'live' && known?.driveSource !== 'expected')
     return true;
-  const hasMoved = metresBetween(originOf(known), origin) >= MOVE_M;
+  const hasMoved = metresBetween(driveOrigin(known), origin) >= MOVE_M;
   return (
     driveSec >= known.driveSec ||
     (hasMoved && !isLeavingFarOff(question, known.driveSec, now))

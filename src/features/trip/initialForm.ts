@@ -1,4 +1,4 @@
-import { originOf } from '../../core/drive';
+import { driveOrigin } from '../../core/drive';
 import { driveMinutes } from '../../core/leaveTime';
 import type { CreatedVia, FoundPlace, RunningTrip } from '../../core/model';
 import { nextHalfHour, repeatDeadline } from '../../core/time/deadlines';
@@ -22,7 +22,7 @@ export interface FormValues {
 function shownOrigin(trip: RunningTrip, isLocationDenied: boolean) {
   const name =
     trip.originName ?? (isLocationDenied ? 'Last known position' : null);
-  return name === null ? null : { ...originOf(trip), name, address: '' };
+  return name === null ? null : { ...driveOrigin(trip), name, address: '' };
 }
 
 /** What the form opens with: the edited trip, the repeated one, or the defaults. */
