@@ -29,7 +29,10 @@ test('the ETA leaves out the buffer, and lateness counts it, rounded up', async 
 });
 
 test('"I\'m here" ends the trip wherever the phone is', async () => {
-  const app = await saved({ at: 60, do: 'onMyWay' }, { at: 103.5 });
+  const app = await saved(
+    { at: 60, do: 'onMyWay' },
+    { at: 103.5, away: 19000 },
+  );
   await app.commands.markArrived();
   expect(app.look).toMatchObject({ ...NOTHING_LEFT, history: ['arrived'] });
   expect(outcome(app)).toBe(-4);

@@ -55,7 +55,7 @@ describe('"Not left yet"', () => {
 
 describe('"I\'m here"', () => {
   test('asks first far from the destination', async () => {
-    const app = await shown(SAVE, { at: 96, do: 'onMyWay' });
+    const app = await shown(SAVE, { at: 96, away: 19000, do: 'onMyWay' });
     await app.press("I'm here");
     expectText("Your phone doesn't place you near Riverton Airport.");
     await app.press('Keep the trip');

@@ -1,6 +1,7 @@
 import { isLeaveAlertOwed } from './alerts/times';
-import { isAccurate, isFresh, isRecent } from './fixes';
+import { isAccurate, isFresh, isJump, isRecent } from './fixes';
 import { parkBy } from './leaveTime';
+import type { Fix } from './model';
 import { ARRIVAL_STAY, ARRIVAL_WINDOW, STANDSTILL } from './thresholds';
 import type { Running } from './tracking';
 
@@ -26,9 +27,24 @@ export function arrivalDueAt(running: Running, now: number): number {
     return Math.max(since + ARRIVAL_STAY, parkBy(trip) - ARRIVAL_WINDOW);
   }
   if (!trip.hasBeenFar) return Infinity;
-  if (trip.state !== 'onMyWay')
+  // Someone who has not driven to this spot since setting off may live there.
+  if (trip.state !== 'onMyWay' || since < trip.departedAt)
     return Math.max(since + STANDSTILL, trip.deadline);
   return isLeaveAlertOwed(trip, now) ? Infinity : since + STANDSTILL;
+}
+
+/** Arriving would withdraw an alert still owed, so after a jump the next fix decides. */
+export function mayBeWildArrival(
+  { trip, tracking }: Running,
+  fix: Fix,
+  now: number,
+) {
+  return (
+    isLeaveAlertOwed(trip, now) &&
+    [tracking.fix, tracking.stays.standing?.firstFix].every(
+      before => before && isJump(before, fix),
+    )
+  );
 }
 
 export function hasArrived(running: Running, now: number): boolean {
@@ -43,7 +59,8 @@ export function hasArrived(running: Running, now: number): boolean {
 export function arrivedAt(running: Running, now: number): number | null {
   const { trip, tracking } = running;
   const stay = stayOf(running);
-  if (!stay || !tracking.fix || !isRecent(tracking.fix, now)) return now;
+  if (!tracking.fix || !isRecent(tracking.fix, now)) return null;
+  if (!stay) return tracking.stays.standing?.isTimed ? now : null;
   if (hasNeverLeft(running)) {
     return stay.firstFix.at <= trip.deadline
       ? Math.min(trip.deadline, now)

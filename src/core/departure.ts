@@ -81,6 +81,11 @@ export const isFurtherAlong = (before: Drive, after: Drive) =>
   after.driveSec < before.driveSec &&
   metresBetween(driveOrigin(before), driveOrigin(after)) >= DEPARTURE_M;
 
+export const departureStatus = (trip: RunningTrip | null, now: number) => ({
+  isOnTheWay: trip?.state === 'onMyWay',
+  isLeaveAlertOwed: trip !== null && isLeaveAlertOwed(trip, now),
+});
+
 /** When a driver who is still owed the leave alert no longer counts as on the way, or Infinity. */
 export function stallsAt({ trip, tracking }: Running, now: number): number {
   const isOwed = trip.state === 'onMyWay' && isLeaveAlertOwed(trip, now);

@@ -1,3 +1,4 @@
+import { metresBetween } from './geo';
 import type { Drive, DriveSource, GeoPoint } from './model';
 
 /** It has a name only if the user picked it. */
@@ -36,3 +37,11 @@ export const driveOf = (trip: Drive): Drive => ({
   ),
   estimatedFrom: trip.estimatedFrom,
 });
+
+/** The drive itself, or for an estimate the one that it started from. */
+export const lastRealDrive = (drive: Drive, destination: GeoPoint) =>
+  drive.estimatedFrom ?? {
+    driveSec: drive.driveSec,
+    distanceM: metresBetween(driveOrigin(drive), destination),
+    outwardSec: 0,
+  };

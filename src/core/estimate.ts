@@ -1,4 +1,4 @@
-import { driveFrom, driveOrigin } from './drive';
+import { driveFrom, driveOrigin, lastRealDrive } from './drive';
 import { metresBetween } from './geo';
 import type { Drive } from './model';
 import {
@@ -35,11 +35,7 @@ export function estimateDrive(
   if (!known) return null;
   const knownM = metresBetween(driveOrigin(known), destination);
   const distanceM = metresBetween(origin, destination);
-  const real = known.estimatedFrom ?? {
-    driveSec: known.driveSec,
-    distanceM: knownM,
-    outwardSec: 0,
-  };
+  const real = lastRealDrive(known, destination);
   const addedBy = (metres: number) =>
     usualDriveSec(metres) - usualDriveSec(real.distanceM);
   const usualSec = addedBy(distanceM);
@@ -52,13 +48,12 @@ export function estimateDrive(
   const estimate =
     real.driveSec +
     Math.max(usualSec, Math.min(outwardSec, usualSec * SLOWEST_ROADS));
-  // Before setting off a guess buys no time. After, a fast road must not reach zero with miles to go.
-  const shareLeft =
-    isOnTheWay && distanceM < real.distanceM ? distanceM / real.distanceM : 1;
-  // Being at the destination is no guess.
-  const driveSec = isThere
-    ? 0
-    : Math.round(Math.max(estimate, real.driveSec * shareLeft));
+  // A fast road must not reach zero with miles to go.
+  const shareLeft = distanceM < real.distanceM ? distanceM / real.distanceM : 1;
+  // Before setting off a guess buys no time.
+  const held = isOnTheWay ? 0 : Math.min(real.driveSec, known.driveSec);
+  const guess = Math.max(estimate, real.driveSec * shareLeft, held);
+  const driveSec = isThere ? 0 : Math.round(guess);
 
   // On the way, standing still is news too: it puts the ETA back.
   const isNews = isOnTheWay

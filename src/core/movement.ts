@@ -1,3 +1,4 @@
+import { mayBeWildArrival } from './arrival';
 import {
   isAboutToLeave,
   isAnsweringAlert,
@@ -38,17 +39,18 @@ export function withFix(
   const { tracking } = running;
   const previous = tracking.fix;
 
+  const proximity = proximityAt(trip, fix);
+  if (proximity !== 'away' && mayBeWildArrival(running, fix, now))
+    return withTracking(running, { fix });
+
   // Having been away lets the trip end early, so a fix counts for that only once the next bears it out.
   if (previous && !isJump(previous, fix)) trip = withVisit(trip, previous);
-  const proximity = proximityAt(trip, fix);
   if (proximity !== trip.proximity) trip = { ...trip, proximity };
 
   const stays = staysWith(tracking.stays, previous, fix, proximity);
   const [from, to] = [tracking.stays.standing, stays.standing];
-  const isNearer =
-    from &&
-    to &&
-    metresToGo(trip, to.firstFix) < metresToGo(trip, from.firstFix);
+  const spotM = to ? metresToGo(trip, to.firstFix) : tracking.nearestM;
+  const isNearer = spotM < tracking.nearestM;
   const trail = trailWith(tracking.trail, fix);
   const moved = {
     trip,
@@ -57,6 +59,8 @@ export function withFix(
       fix,
       trail,
       stays,
+      nearestM:
+        isNearer || trip.state !== 'onMyWay' ? spotM : tracking.nearestM,
       progressAt: isNearer ? fix.at : tracking.progressAt,
       movingSec: tracking.movingSec + secondsMoving(from, to),
       isTriggered:

@@ -4,9 +4,13 @@ import {
   rangAt,
   trailingLeaveAlertAt,
 } from './alerts/times';
+import { driveOf, driveOrigin } from './drive';
 import { etaLeavingAt } from './eta';
+import { metresBetween } from './geo';
+import { leaveTimes } from './leaveTime';
 import type { AlertTimes, RunningTrip, TripOnTheWay } from './model';
 import { phaseAt } from './phases';
+import { MOVE_M } from './thresholds';
 import { atPhaseStart, type Running } from './tracking';
 
 /** Setting off a second time changes neither the start nor the ETA. */
@@ -35,20 +39,21 @@ export const markOnMyWay = (
     readyAlertAt: rangAt(trip.readyAlertAt, now),
     leaveAlertAt: rangAt(trip.leaveAlertAt, now),
   },
-  tracking: { ...tracking, isTriggered: true },
+  tracking: {
+    ...tracking,
+    isTriggered: true,
+    driveAtDeparture: tracking.driveAtDeparture ?? driveOf(trip),
+  },
 });
 
 /** The app's guess only puts the leave alert back. */
-export const noticeDeparture = (
-  { trip, tracking }: Running,
-  now: number,
-): Running => ({
-  trip: {
-    ...setOff(trip, true, now),
-    leaveAlertAt: trailingLeaveAlertAt(trip, true, now),
-  },
-  tracking: { ...tracking, isTriggered: true },
-});
+export function noticeDeparture(running: Running, now: number): Running {
+  const trip = setOff(running.trip, true, now);
+  return {
+    trip: { ...trip, leaveAlertAt: trailingLeaveAlertAt(trip, true, now) },
+    tracking: { ...running.tracking, isTriggered: true },
+  };
+}
 
 function backToPhases(
   { trip, tracking }: Running,
@@ -62,6 +67,7 @@ function backToPhases(
     tracking: {
       ...atPhaseStart(tracking, now),
       trail: [],
+      driveAtDeparture: null,
       // One asked on the way leaves out expected traffic.
       isRecalculating: false,
       isTriggered: true,
@@ -69,12 +75,23 @@ function backToPhases(
   };
 }
 
-export const markNotLeft = (running: Running, now: number) =>
-  backToPhases(
-    running,
-    alertsAfterSave(running.trip, running.trip, true, now),
-    now,
-  );
+/** After a mistaken tap, tonight's traffic must not set tomorrow's alerts. */
+function withDriveRestored({ trip, tracking }: Running): RunningTrip {
+  const drive = tracking.driveAtDeparture;
+  const stillHolds =
+    drive !== null &&
+    drive.driveSec > trip.driveSec &&
+    metresBetween(driveOrigin(drive), driveOrigin(trip)) < MOVE_M;
+  return stillHolds
+    ? { ...trip, ...drive, ...leaveTimes(trip, drive.driveSec) }
+    : trip;
+}
+
+export function markNotLeft(running: Running, now: number) {
+  const trip = withDriveRestored(running);
+  const alerts = alertsAfterSave(trip, trip, true, now);
+  return backToPhases({ ...running, trip }, alerts, now);
+}
 
 /** The car may only have been out of sight, so a recalculation gets its chance before anything rings. */
 export function withdrawDeparture(running: Running, now: number) {

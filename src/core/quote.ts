@@ -1,3 +1,4 @@
+import { departureStatus } from './departure';
 import { driveFrom, driveOf, type Origin } from './drive';
 import { estimateDrive } from './estimate';
 import { type Goal, parkBy } from './leaveTime';
@@ -53,6 +54,7 @@ export function quoteQuestion(
   { destination, deadline, bufferMin, pickedOrigin, shownQuote }: QuoteRequest,
   edited: Running | null,
   { fix, mayLocate }: { fix: Fix | null; mayLocate: boolean },
+  now: number,
 ): TrafficQuestion | null {
   const origin =
     pickedOrigin ??
@@ -69,7 +71,7 @@ export function quoteQuestion(
     destination,
     deadline,
     bufferMin,
-    isOnTheWay: kept?.state === 'onMyWay',
+    ...departureStatus(kept, now),
     known: newerOf(kept && driveOf(kept), shown),
   };
 }

@@ -3,7 +3,12 @@ import {
   isWaitingThere,
   trailingLeaveAlertAt,
 } from './alerts/times';
-import { isAboutToLeave, isDriving, isFurtherAlong } from './departure';
+import {
+  departureStatus,
+  isAboutToLeave,
+  isDriving,
+  isFurtherAlong,
+} from './departure';
 import { driveOf, driveOrigin } from './drive';
 import { estimateDrive } from './estimate';
 import { etaLeavingAt } from './eta';
@@ -34,7 +39,7 @@ export const trafficQuestionOf = (
   isOriginGuessed:
     !tracking.fix || !servesAsOrigin(tracking.fix, isPrecise, now),
   destination: destinationOf(trip),
-  isOnTheWay: trip.state === 'onMyWay',
+  ...departureStatus(trip, now),
   known: driveOf(trip),
 });
 
@@ -74,7 +79,7 @@ export function withTrafficReport(
 ): Running {
   const { trip, tracking } = running;
   // The driver may have set off while Maps was answering.
-  const question = { ...asked, isOnTheWay: trip.state === 'onMyWay' };
+  const question = { ...asked, ...departureStatus(trip, now) };
   const { drive: answer, failure } = trafficResult(question, report, now);
   const ended = withTracking(running, {
     askedFrom: question.origin,
@@ -90,7 +95,12 @@ export function withTrafficReport(
   if (!result) return ended;
 
   const current = driveOf(trip);
-  const { drive, surprise } = weighResult(current, result, tracking.surprise);
+  const { drive, surprise } = weighResult(
+    current,
+    result,
+    tracking.surprise,
+    now,
+  );
   const hasAdvanced = isFurtherAlong(
     tracking.surprise?.before ?? current,
     drive,

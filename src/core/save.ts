@@ -1,5 +1,6 @@
 import {
   alertsAfterSave,
+  isLeaveAlertOwed,
   NO_ALERTS,
   trailingLeaveAlertAt,
 } from './alerts/times';
@@ -79,7 +80,7 @@ export function plannedTrip(
   };
 }
 
-/** A tap has cancelled the alerts for good; after a guess they are armed afresh. */
+/** Only a leave alert that is still owed is taken afresh. */
 function stillOnTheWay(
   planned: TripInPhase,
   before: TripOnTheWay,
@@ -87,12 +88,17 @@ function stillOnTheWay(
   now: number,
 ): TripOnTheWay {
   const { state, departedAt, isNoticed, readyAlertAt, leaveAlertAt } = before;
-  const alerts = isNoticed
-    ? { leaveAlertAt: trailingLeaveAlertAt(planned, false, now) }
-    : { readyAlertAt, leaveAlertAt };
   const etaAt =
     drive === quote.question.known ? before.etaAt : etaLeavingAt(drive, now);
-  return { ...planned, ...alerts, state, departedAt, isNoticed, etaAt };
+  const trip = {
+    ...planned,
+    ...(!isLeaveAlertOwed(before, now) && { readyAlertAt, leaveAlertAt }),
+    state,
+    departedAt,
+    isNoticed,
+    etaAt,
+  };
+  return { ...trip, leaveAlertAt: trailingLeaveAlertAt(trip, false, now) };
 }
 
 /** A new trip, or the edited one with its phase and alerts taken afresh. */
@@ -119,6 +125,7 @@ export function savedTrip(
       fix: kept.tracking.fix,
       trail: kept.tracking.trail,
       stays: kept.tracking.stays,
+      driveAtDeparture: kept.tracking.driveAtDeparture,
     }),
     failure,
     isSpoken: save.isSpoken,

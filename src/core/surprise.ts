@@ -2,13 +2,14 @@ import { driveOrigin } from './drive';
 import { metresMoved } from './fixes';
 import { metresBetween } from './geo';
 import type { Drive, Fix } from './model';
-import { MOVE_M, SURPRISE } from './thresholds';
+import { MOVE_M, SURPRISE, SURPRISE_HOLD } from './thresholds';
 import { SECOND } from './time/units';
 
 /** A result far from the drive before it, waiting for a second one. */
 export interface Surprise {
   before: Drive;
   result: Drive;
+  at: number;
 }
 
 /**
@@ -19,6 +20,7 @@ export function weighResult(
   current: Drive,
   result: Drive,
   waiting: Surprise | null,
+  at: number,
 ): { drive: Drive; surprise: Surprise | null } {
   const [first, second] = waiting
     ? [waiting.before, waiting.result]
@@ -29,15 +31,23 @@ export function weighResult(
     (a.driveSec - b.driveSec) * SECOND > SURPRISE;
 
   if (isFarSlower(fastest, result))
-    return { drive: fastest, surprise: { before: fastest, result } };
+    return { drive: fastest, surprise: { before: fastest, result, at } };
   return {
     drive: result,
-    surprise: isFarSlower(result, slowest) ? { before: current, result } : null,
+    surprise: isFarSlower(result, slowest)
+      ? { before: current, result, at }
+      : null,
   };
 }
 
-/** The surprise came of a move, and this fix shows that the move never happened. */
-export function wasWildFix({ before, result }: Surprise, fix: Fix): boolean {
+/** The surprise came of a move, and a fix straight after it shows that the move never happened. */
+export function wasWildFix(
+  { before, result, at }: Surprise,
+  fix: Fix,
+): boolean {
   const [from, to] = [driveOrigin(before), driveOrigin(result)];
-  return metresMoved(to, fix) - metresBetween(from, fix) >= MOVE_M;
+  return (
+    fix.at - at <= SURPRISE_HOLD &&
+    metresMoved(to, fix) - metresBetween(from, fix) >= MOVE_M
+  );
 }

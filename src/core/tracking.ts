@@ -1,15 +1,20 @@
 import { type Origin, driveOrigin } from './drive';
 import { metresMoved } from './fixes';
-import type { Fix, GeoPoint, RunningTrip } from './model';
+import type { Drive, Fix, GeoPoint, RunningTrip } from './model';
 import { isParked, NO_STAYS, type Stays } from './stays';
 import type { Surprise } from './surprise';
 import type { RecalculationFailure } from './traffic';
+import { metresToGo } from './trip';
 
 /** What is known about a running trip's last minutes. It is never stored. */
 export interface Tracking {
   fix: Fix | null;
   trail: readonly Fix[];
   stays: Stays;
+  /** The drive as it was when the driver said that they were on their way. */
+  driveAtDeparture: Drive | null;
+  /** The nearest that the phone has been since setting off, so that pacing about is no progress. */
+  nearestM: number;
   /** When the phone last got nearer, or further along the route. */
   progressAt: number;
   /** How long the phone has been on the move since the last result or estimate. */
@@ -44,6 +49,8 @@ export const trackingFor = (
   fix: null,
   trail: [],
   stays: NO_STAYS,
+  driveAtDeparture: null,
+  nearestM: metresToGo(trip, driveOrigin(trip)),
   progressAt: lastAttemptAt ?? 0,
   movingSec: 0,
   phaseOrigin: driveOrigin(trip),

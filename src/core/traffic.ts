@@ -1,4 +1,4 @@
-import { driveFrom, driveOrigin, type Origin } from './drive';
+import { driveFrom, lastRealDrive, type Origin } from './drive';
 import { metresBetween } from './geo';
 import { type Goal, leaveAtFor, parkBy } from './leaveTime';
 import type { Drive, GeoPoint, MapsFailure } from './model';
@@ -18,6 +18,8 @@ export interface TrafficQuestion extends Goal {
   isOriginGuessed: boolean;
   destination: GeoPoint;
   isOnTheWay: boolean;
+  /** On the way only by a guess, with the leave alert still to ring. */
+  isLeaveAlertOwed: boolean;
   /** The drive so far to this destination, if there is one. */
   known: Drive | null;
 }
@@ -53,7 +55,9 @@ function trafficThatCounts(
   expectedSec: number | undefined,
   now: number,
 ): TrafficKind[] {
-  if (question.isOnTheWay || now >= parkBy(question)) return ['live'];
+  // Dropping expected traffic on a guess could put the leave alert back by any amount.
+  const hasLeft = question.isOnTheWay && !question.isLeaveAlertOwed;
+  if (hasLeft || now >= parkBy(question)) return ['live'];
   const isFarOff =
     expectedSec !== undefined && isLeavingFarOff(question, expectedSec, now);
   return isFarOff ? ['expected'] : ['live', 'expected'];
@@ -77,19 +81,20 @@ export const needsLiveTraffic = (
   !hasNoSignal(failure) &&
   trafficThatCounts(question, answers.expected, now).includes('live');
 
-/** The missing answer may have been the slower one, so half of them buys time only by a move. */
+/** The missing answer may have been the slower one, so half of them buys time only by coming nearer. */
 function isHalfAnswerTrusted(
   question: TrafficQuestion,
   driveSec: number,
   now: number,
 ) {
-  const { known, origin } = question;
-  if (known?.driveSource !== 'live' && known?.driveSource !== 'expected')
-    return true;
-  const hasMoved = metresBetween(driveOrigin(known), origin) >= MOVE_M;
+  const { known, origin, destination } = question;
+  if (!known || known.trafficComputedAt === null) return true;
+  const real = lastRealDrive(known, destination);
+  const isNearer =
+    real.distanceM - metresBetween(origin, destination) >= MOVE_M;
   return (
-    driveSec >= known.driveSec ||
-    (hasMoved && !isLeavingFarOff(question, known.driveSec, now))
+    driveSec >= real.driveSec ||
+    (isNearer && !isLeavingFarOff(question, real.driveSec, now))
   );
 }
 

@@ -1,18 +1,10 @@
-import { isReminderDue, nextReminderAt } from '../alerts/reminders';
 import {
   alertsAfterSave,
   alertsFollowing,
   trailingLeaveAlertAt,
 } from '../alerts/times';
 import { phaseAt, phaseSpan, withCurrentPhase } from '../phases';
-import {
-  alertTimes,
-  fixAt,
-  min,
-  runningWith,
-  tappedAt,
-  tripWith,
-} from './samples';
+import { alertTimes, min, noticedAt, tappedAt, tripWith } from './samples';
 
 const times = (ready, leave) => ({ readyAt: min(ready), leaveAt: min(leave) });
 
@@ -236,51 +228,17 @@ test.each([
   ['rings when it is overtaken', 40, 63, false, 55],
   ['waits 45 s in doubt', 40, 63, true, 55.75],
   ['does not ring twice', 70, 55, false, 55],
-  ['is not armed if it never was', 70, null, false, null],
+  ['unless leaving is over 15 minutes off', 70.1, 55, false, 73.1],
+  ['that never rang is armed once leaving is ahead', 55.1, null, false, 58.1],
+  ['and not before', 55, null, false, null],
 ])(
   'on a noticed way at minute 55, the leave alert %s',
   (_, leave, alert, isInDoubt, after) => {
-    const trip = tripWith({ leaveAt: min(leave), leaveAlertAt: min(alert) });
+    const trip = tripWith({
+      ...noticedAt(52),
+      leaveAt: min(leave),
+      leaveAlertAt: min(alert),
+    });
     expect(trailingLeaveAlertAt(trip, isInDoubt, min(55))).toBe(min(after));
   },
 );
-
-test.each([
-  [{}, 60, 63],
-  [{}, 63.99, 63],
-  [{}, 64, 68],
-  [{ reminderAt: min(63) }, 63, 68],
-  [{ reminderAt: min(68) }, 68, Infinity],
-  [{ leaveAlertAt: null }, 1, Infinity],
-  [{ state: 'getReady' }, 55, Infinity],
-])(
-  'in red with %j, the next reminder from minute %d is at %d',
-  (changes, now, next) => {
-    expect(
-      nextReminderAt(runningWith({ state: 'leave', ...changes }), min(now)),
-    ).toBe(min(next));
-  },
-);
-
-test.each([
-  ['the phone has not moved', 63, fixAt(63, 19801), {}, true],
-  ['it is not yet time', 62.99, fixAt(62.99, 20000), {}, false],
-  ['the phone has moved', 63, fixAt(63, 19799), {}, false],
-  ['there is no fix', 63, null, {}, false],
-  ['the fix is old', 63, fixAt(61, 20000), {}, false],
-  ['the fix is vague', 63, fixAt(63, 20000, 500), {}, false],
-  [
-    'the destination is a walk away',
-    63,
-    fixAt(63, 20000),
-    { proximity: 'near' },
-    false,
-  ],
-])('whether a reminder is due when %s', (_, now, fix, changes, isDue) => {
-  expect(
-    isReminderDue(
-      runningWith({ state: 'leave', ...changes }, { fix }),
-      min(now),
-    ),
-  ).toBe(isDue);
-});

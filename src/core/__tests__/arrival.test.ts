@@ -1,4 +1,9 @@
-import { arrivalDueAt, arrivedAt, hasArrived } from '../arrival';
+import {
+  arrivalDueAt,
+  arrivedAt,
+  hasArrived,
+  mayBeWildArrival,
+} from '../arrival';
 import {
   fixAt,
   min,
@@ -23,7 +28,15 @@ function standing(since, changes) {
   return runningWith({ proximity: 'near', ...changes }, { stays });
 }
 
+const elsewhere = stay =>
+  runningWith({}, { fix: fixAt(82, 9000), stays: { standing: stay } });
+
 test.each([
+  [
+    'standing near since before the tap, at the deadline',
+    standing(54, tappedAt(55)),
+    100,
+  ],
   ['on the way, in the circle', there(80, tappedAt(55)), 80],
   ['in a phase, after 2 minutes in the circle', there(80), 82],
   ['there early, 15 minutes before the car is due', there(10), 75],
@@ -83,14 +96,16 @@ test.each([
     82,
     null,
   ],
+  ["the user's word, far away", elsewhere(stayFrom(80, 9000)), 82, 82],
   [
-    "the user's word, far away",
-    runningWith({}, { fix: fixAt(82, 9000) }),
+    'unknown if nobody saw them stop there',
+    elsewhere(stayFrom(80, 9000, false)),
     82,
-    82,
+    null,
   ],
-  ["the user's word, with no fix", there(80), 82, 82],
-  ["the user's word, with an old fix", there(70, {}, fixAt(71, 20)), 82, 82],
+  ['unknown with only vague fixes', elsewhere(null), 82, null],
+  ['unknown with no fix', there(80), 82, null],
+  ['unknown with an old fix', there(70, {}, fixAt(71, 20)), 82, null],
   [
     'the deadline, never having left',
     there(100, NEVER_LEFT, fixAt(101, 20), false),
@@ -112,3 +127,27 @@ test.each([
 ])('the time of arrival is %s', (_, running, now, minute) => {
   expect(arrivedAt(running, min(now))).toBe(min(minute));
 });
+
+test.each([
+  ['a jump with the alert owed', noticedAt(52), 9000, 54.9, true],
+  ['a jump after a tap', tappedAt(52), 9000, 54.9, false],
+  ['the fix after a jump', noticedAt(52), 20, 54.9, false],
+  [
+    'a position that had merely not been renewed',
+    noticedAt(52),
+    9000,
+    52.5,
+    false,
+  ],
+])(
+  'whether an arrival may be wild, on %s',
+  (_, changes, lastM, since, isWild) => {
+    const tracking = {
+      fix: fixAt(54.9, lastM),
+      stays: { standing: stayFrom(since, 9000) },
+    };
+    expect(
+      mayBeWildArrival(runningWith(changes, tracking), fixAt(55, 20), min(55)),
+    ).toBe(isWild);
+  },
+);

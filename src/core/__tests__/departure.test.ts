@@ -174,6 +174,19 @@ describe('a fix', () => {
     },
   );
 
+  test.each([
+    [noticedAt(52), 0],
+    [{}, 61],
+  ])(
+    'back at the old spot, with %j, puts the last progress at minute %d',
+    (changes, progress) => {
+      const wandered = after(runningWith(changes), fixAt(60, 20070), 60);
+      expect(after(wandered, fixAt(61, 20001)).tracking.progressAt).toBe(
+        min(progress),
+      );
+    },
+  );
+
   const PULLED_AWAY = { wasParked: true, failure: 'offline' };
 
   test.each([

@@ -6,6 +6,7 @@ import {
 } from '../onTheWay';
 import {
   alertTimes,
+  drive,
   fixAt,
   min,
   noticedAt,
@@ -87,5 +88,22 @@ test.each([
       state,
       ...alertTimes(...alerts),
     });
+  },
+);
+
+test.each([
+  [drive(10), 60],
+  [drive(40), 50],
+  [drive(10, 9000), 80],
+])(
+  '"Not left yet" takes back a faster drive from the same place, case %#',
+  (since, leave) => {
+    const { trip, tracking } = markOnMyWay(runningWith(), min(5));
+    const leaveAt = min(90) - since.driveSec * 1000;
+    const onTheWay = markOnMyWay(
+      { trip: { ...trip, ...since, leaveAt }, tracking },
+      min(6),
+    );
+    expect(markNotLeft(onTheWay, min(7)).trip.leaveAlertAt).toBe(min(leave));
   },
 );

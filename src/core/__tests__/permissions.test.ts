@@ -38,8 +38,8 @@ test.each([
 ])(
   'with %j and %j, after %j, the next question is %s',
   (status, changes, asked, expected) => {
-    const wants = { hasAskedForAlways: false, hasAlarm: true, ...changes };
-    expect(nextPermissionStep(allowed(status), wants, asked)).toBe(expected);
+    const needs = { hasAskedForAlways: false, hasAlarm: true, ...changes };
+    expect(nextPermissionStep(allowed(status), needs, asked)).toBe(expected);
   },
 );
 

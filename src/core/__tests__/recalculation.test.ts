@@ -178,7 +178,7 @@ describe('a surprise that came of a move', () => {
   const surprised = (fix, before = drive(30)) =>
     runningWith(
       { ...drive(60, 40000), ...alertTimes(40.75, 40.75), leaveShiftMin: -30 },
-      { fix, surprise: { before, result: drive(60, 40000) } },
+      { fix, surprise: { before, result: drive(60, 40000), at: min(40) } },
     );
 
   test('is taken back by a fix at the old place', () => {

@@ -97,6 +97,7 @@ export const questionWith = (changes = {}) => ({
   isOriginGuessed: false,
   destination: SCHOOL,
   isOnTheWay: false,
+  isLeaveAlertOwed: false,
   known: drive(30),
   ...changes,
 });

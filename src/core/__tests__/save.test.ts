@@ -151,6 +151,13 @@ test.each([
     70,
     [null, null],
   ],
+  [
+    'after the leave alert does not repeat it',
+    { ...noticedAt(40), ...alertTimes(29, 39) },
+    { drive: drive(45) },
+    90,
+    [29, 39],
+  ],
   ['after a guess trails the new leave time', noticedAt(40), {}, 75, [60, 73]],
 ])('an edit on the way %s', (_, before, save, eta, alerts) => {
   const { trip } = saved(45, {

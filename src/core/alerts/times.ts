@@ -8,6 +8,7 @@ import type {
 } from '../model';
 import {
   DEPARTURE_GRACE,
+  DEPARTURE_HORIZON,
   REPEAT_GAP,
   SMALLEST_SHIFT,
   SURPRISE_HOLD,
@@ -101,17 +102,21 @@ export function alertsFollowing(
   return { readyAlertAt, leaveAlertAt, repeatedAlerts };
 }
 
-export const isLeaveAlertOwed = (trip: TripOnTheWay, now: number) =>
-  trip.isNoticed && isAhead(trip.leaveAlertAt, now);
+export const isLeaveAlertOwed = (trip: RunningTrip, now: number) =>
+  trip.state === 'onMyWay' && trip.isNoticed && isAhead(trip.leaveAlertAt, now);
 
-/** Setting off was only a guess, so a leave alert that has not rung trails the leave time. */
+/** Where setting off was only a guess, the leave alert trails the leave time. */
 export function trailingLeaveAlertAt(
-  { leaveAt, leaveAlertAt }: RunningTrip,
+  { leaveAt, leaveAlertAt, isNoticed }: TripOnTheWay,
   isInDoubt: boolean,
   now: number,
 ): number | null {
-  if (leaveAlertAt === null || leaveAlertAt <= now) return leaveAlertAt;
+  if (!isNoticed) return leaveAlertAt;
   const dueAt = leaveAt + DEPARTURE_GRACE;
+  if (leaveAlertAt === null) return leaveAt > now ? dueAt : null;
+  // Any car gains a few minutes, so one that has rung waits until the driver could well turn back.
+  if (leaveAlertAt <= now)
+    return leaveAt - now > DEPARTURE_HORIZON ? dueAt : leaveAlertAt;
   const isSlightlyLater =
     dueAt > leaveAlertAt && dueAt - leaveAlertAt < SMALLEST_SHIFT;
   return isSlightlyLater

@@ -17,10 +17,15 @@ export async function quoteDrive(
     : await locator.whileWatching('near', locator.bestFix);
   const { running, permissionStatus } = store.state;
   const edited = running?.trip.id === request.editsTripId ? running : null;
-  const question = quoteQuestion(request, edited, {
-    fix,
-    mayLocate: isLocationAllowed(permissionStatus),
-  });
+  const question = quoteQuestion(
+    request,
+    edited,
+    {
+      fix,
+      mayLocate: isLocationAllowed(permissionStatus),
+    },
+    store.now(),
+  );
   if (!question) return null;
 
   const drive = driveAtSpot(request.createdVia, question, store.now());
