@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MINUTE } from '../../src/core/time/units';
 import { driving, NOTHING_LEFT, saved } from '../support/trips';
 
-// A longer hunt: TRIPS=10000 SEED=2 npm test -- properties
+// A longer hunt: TRIPS=2500 SEED=2 npm test -- properties
 const numRuns = Number(process.env.TRIPS ?? 150);
 const seed = Number(process.env.SEED ?? 1);
 
