@@ -1,7 +1,6 @@
 import { AIRPORT, HOME } from '../src/api/standin/places';
 import type { Ending, RunningTrip } from '../src/core/model';
-import { startOfMinute } from '../src/core/time/deadlines';
-import { MINUTE, SECOND } from '../src/core/time/units';
+import { MINUTE, SECOND, startOfMinute } from '../src/core/time/units';
 import { destinationOf } from '../src/core/trip';
 import { pointTowards } from './car';
 import type { Simulation, Speed } from './simulation';

@@ -1,6 +1,10 @@
 import type { ActivityState, Regional } from '../../src/core/model';
 import { SECOND } from '../../src/core/time/units';
-import { clockText, twoDigits } from '../../src/core/time/wording';
+import {
+  bufferSuffix,
+  clockText,
+  twoDigits,
+} from '../../src/core/time/wording';
 
 interface ActivityText {
   title: string;
@@ -22,9 +26,7 @@ function timerText(ms: number) {
 
 function verdictText({ lateMin, bufferMin }: ActivityState) {
   const verdict = lateMin ? `${lateMin} min late` : 'On time';
-  return bufferMin > 0
-    ? `${verdict} with your ${bufferMin} min buffer`
-    : verdict;
+  return verdict + bufferSuffix(bufferMin);
 }
 
 /** The widget's words, as in ActivityCard.swift. */

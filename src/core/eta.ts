@@ -1,7 +1,7 @@
 import { type Goal, minutesPast, parkBy } from './leaveTime';
 import type { Drive, RunningTrip, TripOnTheWay } from './model';
 import { OVERDUE_AFTER } from './thresholds';
-import { MINUTE, SECOND } from './time/units';
+import { MINUTE, SECOND, startOfMinute } from './time/units';
 
 export const etaLeavingAt = ({ driveSec }: Drive, instant: number) =>
   instant + driveSec * SECOND;
@@ -39,8 +39,7 @@ export function minutesLate(trip: RunningTrip, now: number): number | null {
  * phase where leaving now would end. Each is rounded as its lateness is, so the two add up.
  */
 export function shownArrival(trip: RunningTrip, now: number): number | null {
-  if (trip.state === 'leave')
-    return Math.floor(etaLeavingAt(trip, now) / MINUTE) * MINUTE;
+  if (trip.state === 'leave') return startOfMinute(etaLeavingAt(trip, now));
   const etaAt = etaIfOnTheWay(trip, now);
   return etaAt === null ? null : shownEta(etaAt);
 }

@@ -2,7 +2,7 @@ import { etaLeavingAt } from '../eta';
 import { minutesPast, parkBy } from '../leaveTime';
 import type { AlertKind, Regional, RunningTrip } from '../model';
 import type { FailedSave } from '../state';
-import { clockText } from '../time/wording';
+import { bufferSuffix, clockText } from '../time/wording';
 
 export type TripAlertKind = Exclude<AlertKind, 'notSaved'>;
 
@@ -31,8 +31,7 @@ function timedBody(
       // Rounded down, as on the red card.
       const etaAt = etaLeavingAt(trip, fireAt);
       const lateMin = minutesPast(parkBy(trip), etaAt);
-      const buffer =
-        trip.bufferMin > 0 ? ` with your ${trip.bufferMin} min buffer` : '';
+      const buffer = bufferSuffix(trip.bufferMin);
       const lateness = lateMin > 0 ? `, ${lateMin} min late${buffer}` : '';
       return `You would reach ${name} at ${clockText(etaAt, regional)}${lateness}.`;
     }

@@ -1,9 +1,6 @@
 import type { EndedTrip } from '../model';
-import { MINUTE } from './units';
+import { MINUTE, startOfMinute } from './units';
 import { instantsShowing, wallTimeAt } from './zone';
-
-export const startOfMinute = (instant: number) =>
-  Math.floor(instant / MINUTE) * MINUTE;
 
 /** By the zone's own minutes, since some zones are 45 minutes off UTC. */
 export const nextHalfHour = (now: number, timeZone: string) =>

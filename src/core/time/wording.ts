@@ -108,3 +108,7 @@ export function countdownText(msLeft: number): {
       }
     : { shown: `${seconds}s`, spoken: 'under a minute' };
 }
+
+/** Follows a verdict, or an arrival ahead of the deadline would seem to contradict "late". */
+export const bufferSuffix = (bufferMin: number) =>
+  bufferMin > 0 ? ` with your ${bufferMin} min buffer` : '';

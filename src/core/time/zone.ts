@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from './units';
+import { DAY, MINUTE, startOfMinute } from './units';
 
 /** What a clock and calendar on the wall show. January is month 1. */
 export interface WallTime {
@@ -37,7 +37,7 @@ function measureOffset(
     ? (shownHour % 12) + (half === 'P' ? 12 : 0)
     : shownHour % 24;
   const wall = asUtc({ year, month, day, hour, minute });
-  return wall - Math.floor(instant / MINUTE) * MINUTE;
+  return wall - startOfMinute(instant);
 }
 
 /** Intl is slow, and its answers for a zone never change. */

@@ -12,10 +12,16 @@ export interface TrafficState {
   regional: Regional;
 }
 
+// The form's preview says these too.
+export const PARTLY_UPDATED = 'Traffic only partly updated';
+export const FROM_LAST_POSITION = 'Timed from where you last were';
+export const notUpdatedSince = (moment: string) =>
+  `Traffic not updated since ${moment}`;
+
 const CAUSES: Partial<Record<RecalculationFailure, string>> = {
   noRoute: 'No driving route from here',
   noPosition: "Can't find your position",
-  partial: 'Traffic only partly updated',
+  partial: PARTLY_UPDATED,
 };
 
 type MinutesWording = (minutes: number) => string;
@@ -35,9 +41,9 @@ function effectOf(
   if (!isTrafficStale(trip, null, now)) {
     if (failure === 'partial') return 'The drive may take longer';
     if (failure === 'noPosition' && trip.state !== 'onMyWay')
-      return 'Timed from where you last were';
+      return FROM_LAST_POSITION;
   }
-  return `Traffic not updated since ${momentText(trip.trafficComputedAt, now, regional)}`;
+  return notUpdatedSince(momentText(trip.trafficComputedAt, now, regional));
 }
 
 /** Why the drive time is in doubt, for the card and for Siri. Empty when it is not. */

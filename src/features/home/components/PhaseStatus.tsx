@@ -5,7 +5,7 @@ import { isWaitingThere } from '../../../core/alerts/times';
 import { minutesLate, minutesToSpare, shownArrival } from '../../../core/eta';
 import type { Regional, RunningTrip } from '../../../core/model';
 import { shownTimes } from '../../../core/shownTimes';
-import { minutesText } from '../../../core/time/wording';
+import { bufferSuffix, minutesText } from '../../../core/time/wording';
 import { space } from '../../../theme';
 import { useMomentText } from '../../shared/useMomentText';
 
@@ -36,10 +36,7 @@ function linesOf(
         };
   }
 
-  // Or an arrival ahead of the deadline would seem to contradict "late".
-  const buffer =
-    trip.bufferMin > 0 ? `with your ${trip.bufferMin} min buffer` : '';
-  const qualifier = `${byCar} ${buffer}`.trim();
+  const qualifier = `${byCar}${bufferSuffix(trip.bufferMin)}`.trim();
   if (trip.state === 'leave') {
     const arrive = `Arrive at ${moment(arrival)}`;
     return lateMin

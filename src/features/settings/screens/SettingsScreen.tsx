@@ -3,7 +3,7 @@ import { openPermissionStep } from '../../../core/permissions';
 import { useCommands, useRuntimeState } from '../../../store';
 import type { RouteProps } from '../../routes';
 import { useInstalledMapsApps } from '../../shared/useInstalledMapsApps';
-import { useAlarmSwitch } from '../../trip/hooks/useAlarmSwitch';
+import { useAlarmSwitch } from '../../shared/useAlarmSwitch';
 import { useDefaultMinutes } from '../hooks/useDefaultMinutes';
 import { useDeleteHistory } from '../hooks/useDeleteHistory';
 import { SettingsView } from './SettingsScreen.view';

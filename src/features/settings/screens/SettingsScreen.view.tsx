@@ -13,10 +13,7 @@ import {
   type MinutesInputState,
 } from '../../shared/MinutesInput';
 import { WriteFailureNotice } from '../../shared/WriteFailureNotice';
-import {
-  AlarmSwitch,
-  type AlarmSwitchProps,
-} from '../../trip/components/AlarmSwitch';
+import { AlarmSwitch, type AlarmSwitchProps } from '../../shared/AlarmSwitch';
 import {
   DeleteHistory,
   type DeleteHistoryProps,

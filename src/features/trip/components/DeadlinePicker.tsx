@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { startOfMinute } from '../../../core/time/deadlines';
+import { startOfMinute } from '../../../core/time/units';
 
 export interface DeadlinePickerProps {
   value: number;

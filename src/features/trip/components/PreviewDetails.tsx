@@ -8,6 +8,11 @@ import { localDayAt } from '../../../core/time/zone';
 import type { PreviewTimes } from '../../../core/tripPreview';
 import { appColors } from '../../../theme';
 import { DRIVE_SOURCE_NAMES } from '../../shared/driveSources';
+import {
+  FROM_LAST_POSITION,
+  notUpdatedSince,
+  PARTLY_UPDATED,
+} from '../../shared/trafficNotes';
 import { useMomentText } from '../../shared/useMomentText';
 
 export interface PreviewDetailsProps {
@@ -28,10 +33,10 @@ function doubtText(
   { drive, status }: PreviewTimes,
   moment: (instant: number) => string,
 ) {
-  if (status === 'partial') return 'Traffic only partly updated';
-  if (status === 'noPosition') return 'Timed from where you last were';
+  if (status === 'partial') return PARTLY_UPDATED;
+  if (status === 'noPosition') return FROM_LAST_POSITION;
   if (status !== 'old' || drive.trafficComputedAt === null) return null;
-  return `Traffic not updated since ${moment(drive.trafficComputedAt)}`;
+  return notUpdatedSince(moment(drive.trafficComputedAt));
 }
 
 function adviceText(advice: AlarmAdvice, readyText: string) {

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useClockSelector } from '../../../components/clock';
 import { isLocationAllowed } from '../../../core/permissions';
 import type { Quote } from '../../../core/quote';
-import { startOfMinute } from '../../../core/time/deadlines';
+import { startOfMinute } from '../../../core/time/units';
 import { areMinutesValid, validateDeadline } from '../../../core/validation';
 import type { SaveRequest } from '../../../runtime/commands/save';
 import { useCommands, useRuntimeState } from '../../../store';

@@ -5,7 +5,7 @@ import type { SaveRequest } from '../../../runtime/commands/save';
 import { useCommands, useGetSnapshot, useRuntimeState } from '../../../store';
 import type { RouteParams } from '../../routes';
 import { type FormValues, initialForm } from '../initialForm';
-import { useAlarmSwitch } from './useAlarmSwitch';
+import { useAlarmSwitch } from '../../shared/useAlarmSwitch';
 import { usePlaceSearch } from './usePlaceSearch';
 import { usePositionReturn } from './usePositionReturn';
 import { useQuote } from './useQuote';

@@ -1,5 +1,5 @@
 import { useClock, useClockSelector } from '../../../components/clock';
-import { startOfMinute } from '../../../core/time/deadlines';
+import { startOfMinute } from '../../../core/time/units';
 import { tripPreview } from '../../../core/tripPreview';
 import type { SaveRequest } from '../../../runtime/commands/save';
 import { useRuntimeState } from '../../../store';

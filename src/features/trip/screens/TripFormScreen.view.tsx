@@ -15,7 +15,7 @@ import {
   MinutesInput,
   type MinutesInputState,
 } from '../../shared/MinutesInput';
-import { AlarmSwitch, type AlarmSwitchProps } from '../components/AlarmSwitch';
+import { AlarmSwitch, type AlarmSwitchProps } from '../../shared/AlarmSwitch';
 import {
   DeadlineField,
   type DeadlineInputState,

@@ -1,4 +1,4 @@
-import { Banner, SwitchRow } from '../../../components/ui';
+import { Banner, SwitchRow } from '../../components/ui';
 
 export interface AlarmSwitchProps {
   isOn: boolean;

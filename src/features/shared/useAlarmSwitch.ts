@@ -1,5 +1,5 @@
-import { useCommands, useRuntimeState } from '../../../store';
-import type { AlarmSwitchProps } from '../components/AlarmSwitch';
+import { useCommands, useRuntimeState } from '../../store';
+import type { AlarmSwitchProps } from './AlarmSwitch';
 
 /** Undefined on an iOS without alarms. Consent is asked on switching on, so that a refusal shows at once. */
 export function useAlarmSwitch(
