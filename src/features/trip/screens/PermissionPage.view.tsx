@@ -23,7 +23,7 @@ const REASONS = {
     icon: 'bell',
     title: 'Hear when to go',
     description:
-      'One alert says to get ready, and a time-sensitive one says to leave, even in a Focus.',
+      'One alert says to get ready, and another says to leave. Both are time-sensitive, to reach you in a Focus.',
   },
   alarms: {
     icon: 'bell',
